@@ -1,0 +1,42 @@
+import { getDocumentKind } from "./documentKind.js";
+import { isProfessional } from "./parties.js";
+import { isVatCharged } from "./vatTreatment.js";
+
+// Newest first. A document takes the first entry that is valid on its issue date.
+const WORDING_VERSIONS = [
+  {
+    validFrom: "2013-01-01",
+    exempt: "TVA non applicable, article 293 B du CGI",
+    reverseCharge: "Autoliquidation",
+    outsideEu: "TVA non applicable – art. 259-1 du CGI",
+    exemptTraining: "Exonération de TVA, article 261-4-4° a du CGI",
+    vatOnDebits: "Option pour le paiement de la taxe d'après les débits",
+    earlyPayment: "Escompte pour paiement anticipé : néant",
+    latePenalty: "Pénalités de retard : taux de refinancement de la BCE majoré de 10 points",
+    recoveryIndemnity:
+      "Indemnité forfaitaire pour frais de recouvrement en cas de retard de paiement : 40 €",
+  },
+];
+
+function listVatMentions(wording, vatTreatment, business) {
+  if (isVatCharged(vatTreatment)) return business.hasVatOnDebits ? [wording.vatOnDebits] : [];
+  if (vatTreatment === "reverseCharge" && business.vatExempt) {
+    return [wording.exempt, wording.reverseCharge];
+  }
+  return [wording[vatTreatment]];
+}
+
+/** Returns the legal wording of `document`. A payment mention that does not apply is null. */
+export function buildMentions(document, { business, contact, creditedInvoice, issueDate }) {
+  const wording = WORDING_VERSIONS.find(({ validFrom }) => validFrom <= issueDate);
+  const isPayable = !["quote", "creditNote"].includes(getDocumentKind(document));
+  const hasPenalties = isPayable && isProfessional(contact);
+  return {
+    vat:
+      creditedInvoice?.snapshot.mentions.vat ??
+      listVatMentions(wording, document.vatTreatment, business),
+    earlyPayment: isPayable ? wording.earlyPayment : null,
+    latePenalty: hasPenalties ? wording.latePenalty : null,
+    recoveryIndemnity: hasPenalties ? wording.recoveryIndemnity : null,
+  };
+}

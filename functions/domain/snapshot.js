@@ -1,0 +1,81 @@
+import { addCalendarDays } from "./dates.js";
+import { getDocumentKind } from "./documentKind.js";
+import { buildMentions } from "./mentions.js";
+
+export const QUOTE_VALIDITY_DAYS = 30;
+
+export const DEFAULT_TEMPLATE = {
+  accentHex: "#0B6477",
+  footerText: "",
+  layout: "classic",
+  logoUrl: null,
+};
+
+const SELLER_FIELDS = [
+  "legalName",
+  "tradeName",
+  "legalForm",
+  "shareCapitalCents",
+  "companyId",
+  "address",
+  "email",
+  "phone",
+  "vatExempt",
+  "vatNumber",
+  "rcsCity",
+  "insurance",
+  "trainingNumber",
+  "iban",
+  "bic",
+];
+
+const CLIENT_FIELDS = [
+  "category",
+  "name",
+  "company",
+  "address",
+  "email",
+  "companyId",
+  "vatNumber",
+  "serviceCode",
+];
+
+function pickFields(row, fields) {
+  return Object.fromEntries(fields.map((field) => [field, row[field] ?? null]));
+}
+
+function citeDocument(document) {
+  return document ? pickFields(document, ["number", "issueDate"]) : null;
+}
+
+function resolveDates(draft, business, issueDate) {
+  const kind = getDocumentKind(draft);
+  if (kind === "quote") {
+    return { validUntil: draft.validUntil ?? addCalendarDays(issueDate, QUOTE_VALIDITY_DAYS) };
+  }
+  if (kind === "creditNote") return { dueDate: null };
+  return {
+    dueDate: draft.dueDate ?? addCalendarDays(issueDate, business.paymentTermsDays),
+    // A deposit precedes the service, whose date may not be known yet.
+    serviceDate: draft.serviceDate ?? (kind === "depositInvoice" ? null : issueDate),
+  };
+}
+
+/** Returns `draft` as it reads on `issueDate`: default dates resolved and `snapshot` attached. */
+export function freezeDraft(draft, sources) {
+  const { business, contact, template, sourceQuote, creditedInvoice, issueDate } = sources;
+  return {
+    ...draft,
+    ...resolveDates(draft, business, issueDate),
+    issueDate,
+    snapshot: {
+      seller: pickFields(business, SELLER_FIELDS),
+      client: pickFields(contact, CLIENT_FIELDS),
+      vatTreatment: draft.vatTreatment,
+      mentions: buildMentions(draft, sources),
+      sourceQuote: citeDocument(sourceQuote),
+      creditedInvoice: citeDocument(creditedInvoice),
+      template: pickFields(template ?? DEFAULT_TEMPLATE, Object.keys(DEFAULT_TEMPLATE)),
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import { dequal } from "dequal";
+
+import { buildDeductions, calculateRemainingTotals, findLiveFinalInvoice } from "./deposits.js";
+import { getDocumentKind, isIssued } from "./documentKind.js";
+import { assertRule } from "./errors.js";
+import { calculateUncreditedCents, isCancelled } from "./status.js";
+
+/** Returns the accepted, not yet converted quote of `draft`, with its issued invoices. */
+async function readOpenQuote(reader, draft) {
+  const [quote, decision, quoteInvoices] = await Promise.all([
+    reader.getRow("documents", draft.sourceQuoteId),
+    reader.getRow("quoteDecisions", draft.sourceQuoteId),
+    reader.findRows("documents", "sourceQuoteId", draft.sourceQuoteId),
+  ]);
+  assertRule(quote && isIssued(quote) && decision?.outcome === "accepted", "quoteNotAccepted");
+  assertRule(quote.contactId === draft.contactId, "clientMismatch");
+  const issuedInvoices = quoteInvoices.filter(isIssued);
+  assertRule(!findLiveFinalInvoice(issuedInvoices), "quoteAlreadyConverted");
+  return { quote, quoteInvoices, issuedDeductions: buildDeductions(issuedInvoices) };
+}
+
+async function validateDepositInvoice(reader, draft) {
+  assertRule(draft.sourceQuoteId, "quoteNotAccepted");
+  assertRule(draft.deductions.length === 0, "deductionsChanged");
+  const { quote, issuedDeductions } = await readOpenQuote(reader, draft);
+  const remaining = calculateRemainingTotals(quote, issuedDeductions);
+  // Amounts excluding VAT stay comparable after the business starts charging VAT.
+  assertRule(draft.totalExclTaxCents <= remaining.totalExclTaxCents, "depositExceedsQuote", {
+    remainingCents: remaining.totalInclTaxCents,
+  });
+}
+
+async function validateFinalInvoice(reader, draft) {
+  const { quoteInvoices, issuedDeductions } = await readOpenQuote(reader, draft);
+  assertRule(
+    buildDeductions(quoteInvoices).every((deduction) => deduction.number),
+    "depositStillDraft",
+  );
+  assertRule(dequal(draft.deductions, issuedDeductions), "deductionsChanged");
+}
+
+async function validateCreditNote(reader, draft) {
+  const [invoice, creditNotes] = await Promise.all([
+    reader.getRow("documents", draft.creditedInvoiceId),
+    reader.findRows("documents", "creditedInvoiceId", draft.creditedInvoiceId),
+  ]);
+  assertRule(
+    invoice?.type === "invoice" && isIssued(invoice) && !invoice.creditedInvoiceId,
+    "invoiceNotIssued",
+  );
+  assertRule(
+    invoice.contactId === draft.contactId && invoice.sourceQuoteId === draft.sourceQuoteId,
+    "clientMismatch",
+  );
+  assertRule(invoice.vatTreatment === draft.vatTreatment, "vatTreatmentChanged");
+  assertRule(draft.totalInclTaxCents <= 0, "deductionsExceedTotal");
+  const remainingCents = calculateUncreditedCents(invoice, creditNotes);
+  assertRule(
+    !isCancelled(invoice, creditNotes) && remainingCents + draft.totalInclTaxCents >= 0,
+    "creditExceedsInvoice",
+    { remainingCents },
+  );
+}
+
+/** Throws a `BusinessRuleError` when `draft` conflicts with the documents that it refers to. */
+export async function validateRelations(reader, draft) {
+  const kind = getDocumentKind(draft);
+  if (kind === "depositInvoice") await validateDepositInvoice(reader, draft);
+  else if (kind === "finalInvoice") await validateFinalInvoice(reader, draft);
+  else if (kind === "creditNote") await validateCreditNote(reader, draft);
+  else assertRule(draft.deductions.length === 0, "deductionsChanged");
+}

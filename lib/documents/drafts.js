@@ -1,0 +1,115 @@
+import { buildDeductions } from "../../functions/domain/deposits.js";
+import { getDocumentKind, isIssued } from "../../functions/domain/documentKind.js";
+import { assertRule } from "../../functions/domain/errors.js";
+import { MAX_AMOUNT_CENTS, MAX_LINE_COUNT } from "../../functions/domain/limits.js";
+import { calculateDocumentTotals } from "../../functions/domain/totals.js";
+import { applyVatTreatment, resolveVatTreatment } from "../../functions/domain/vatTreatment.js";
+import { selectBusiness } from "../business/selectors.js";
+import { runTransaction } from "../store/transaction.js";
+
+/** Returns the fields of an empty draft. A null date means the default, counted at issue. */
+export function buildEmptyDraft(business) {
+  return {
+    status: "draft",
+    contactId: null,
+    templateId: business.defaultTemplateId ?? null,
+    sourceQuoteId: null,
+    creditedInvoiceId: null,
+    isDeposit: false,
+    depositPct: null,
+    chosenVatTreatment: null,
+    operationType: business.activityType === "commercial" ? "goods" : "services",
+    lines: [],
+    deductions: [],
+    validUntil: null,
+    dueDate: null,
+    serviceDate: null,
+    serviceEndDate: null,
+    purchaseOrder: "",
+    deliveryAddress: "",
+    notes: "",
+  };
+}
+
+/** Returns the fields that a new draft takes over from `document`. */
+export function copyContent(document) {
+  const {
+    contactId,
+    templateId,
+    chosenVatTreatment,
+    operationType,
+    lines,
+    deliveryAddress,
+    notes,
+  } = document;
+  return {
+    contactId,
+    templateId,
+    chosenVatTreatment,
+    operationType,
+    lines,
+    deliveryAddress,
+    notes,
+  };
+}
+
+/** Returns the VAT treatment that a draft with the content of `document` gets today. */
+export function selectCurrentVatTreatment(state, document) {
+  if (document.creditedInvoiceId) return document.vatTreatment;
+  const contact = state.contacts.get(document.contactId);
+  return resolveVatTreatment(selectBusiness(state), contact, document.chosenVatTreatment);
+}
+
+/** A draft final invoice follows its quote's deposits as they are issued, credited or deleted. */
+export function selectCurrentDeductions(state, draft) {
+  if (getDocumentKind(draft) !== "finalInvoice") return draft.deductions;
+  return buildDeductions(state.documents.findRows("sourceQuoteId", draft.sourceQuoteId));
+}
+
+/** Tells whether the document `documentId` is a draft that can change, or does not exist yet. */
+export function selectIsEditable(state, documentId) {
+  const document = state.documents.get(documentId);
+  return !(document && isIssued(document)) && !state.pendingIssues.get(documentId);
+}
+
+/** Creates or updates a draft inside `transaction`, recomputing its derived fields. */
+export function writeDraft(transaction, fields) {
+  const { state } = transaction;
+  const id = fields.id ?? transaction.createId();
+  assertRule(selectIsEditable(state, id), "documentReadOnly");
+  const storedDraft = state.documents.get(id) ?? {
+    ...buildEmptyDraft(selectBusiness(state)),
+    createdAt: transaction.now,
+  };
+  const draft = { ...storedDraft, ...fields, id };
+  draft.vatTreatment = selectCurrentVatTreatment(state, draft);
+  draft.lines = applyVatTreatment(draft.lines, draft.vatTreatment);
+  draft.deductions = selectCurrentDeductions(state, draft);
+  assertRule(draft.lines.length <= MAX_LINE_COUNT, "tooManyLines", { max: MAX_LINE_COUNT });
+  const totals = calculateDocumentTotals(draft);
+  assertRule(Math.abs(totals.totalInclTaxCents) <= MAX_AMOUNT_CENTS, "totalTooLarge", {
+    maxCents: MAX_AMOUNT_CENTS,
+  });
+  return transaction.save("documents", { ...draft, ...totals });
+}
+
+export function saveDraft(context, fields) {
+  return runTransaction(context, (transaction) => writeDraft(transaction, fields));
+}
+
+export function deleteDraft(context, documentId) {
+  return runTransaction(context, (transaction) => {
+    assertRule(selectIsEditable(transaction.state, documentId), "documentReadOnly");
+    transaction.remove("documents", documentId);
+  });
+}
+
+/** Creates an independent draft with the content of `documentId`, at today's VAT treatment. */
+export function duplicateDocument(context, documentId) {
+  return runTransaction(context, (transaction) => {
+    const document = transaction.state.documents.get(documentId);
+    assertRule(document, "documentNotFound");
+    const { type, depositPct } = document;
+    return writeDraft(transaction, { ...copyContent(document), type, depositPct });
+  });
+}

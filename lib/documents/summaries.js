@@ -1,0 +1,46 @@
+import { getDocumentKind, isIssued } from "../../functions/domain/documentKind.js";
+import { sumField } from "../../functions/domain/money.js";
+import { getContactName } from "../../functions/domain/parties.js";
+import { calculateBalanceCents, getDocumentStatus } from "../../functions/domain/status.js";
+
+/** The tables that a document's status depends on. */
+export const STATUS_TABLES = ["documents", "quoteDecisions", "payments"];
+
+export function selectDocumentStatus({ documents, quoteDecisions, payments }, document, today) {
+  if (document.type === "quote") {
+    return getDocumentStatus(document, { decision: quoteDecisions.get(document.id), today });
+  }
+  return getDocumentStatus(document, {
+    payments: payments.findRows("documentId", document.id),
+    creditNotes: documents.findRows("creditedInvoiceId", document.id),
+    today,
+  });
+}
+
+export function selectBalanceCents({ documents, payments }, invoice) {
+  return calculateBalanceCents(
+    invoice,
+    payments.findRows("documentId", invoice.id),
+    documents.findRows("creditedInvoiceId", invoice.id),
+  );
+}
+
+/** Tells whether `document` is an issued invoice that can receive payments. */
+export function isPayable(document) {
+  return document.type === "invoice" && isIssued(document) && !document.creditedInvoiceId;
+}
+
+/** Returns a document with what lists and headers show about it, or undefined. */
+export function selectDocumentSummary(state, documentId, today) {
+  const document = state.documents.get(documentId);
+  if (!document) return undefined;
+  const client = document.snapshot?.client ?? state.contacts.get(document.contactId);
+  return {
+    document,
+    kind: getDocumentKind(document),
+    status: selectDocumentStatus(state, document, today),
+    clientName: client ? getContactName(client) : "",
+    paidCents: sumField(state.payments.findRows("documentId", documentId), "amountCents"),
+    balanceCents: isPayable(document) ? selectBalanceCents(state, document) : 0,
+  };
+}

@@ -1,0 +1,46 @@
+import { validate as validateSiren } from "stdnum/lib/cjs/fr/siren.js";
+import { validate as validateSiret } from "stdnum/lib/cjs/fr/siret.js";
+import { validate as validateFrenchVatNumber } from "stdnum/lib/cjs/fr/tva.js";
+import { object, string } from "yup";
+
+import { defineText, REQUIRED } from "./fields.js";
+
+const FOREIGN_VAT_NUMBER_PATTERN = /^[A-Z]{2}(?=.*\d)[A-Z0-9+*]{2,15}$/;
+
+function isCompanyId(value) {
+  return validateSiren(value).isValid || validateSiret(value).isValid;
+}
+
+function isVatNumber(value) {
+  if (value.startsWith("FR")) return validateFrenchVatNumber(value).isValid;
+  return FOREIGN_VAT_NUMBER_PATTERN.test(value);
+}
+
+/** Casts an identifier to upper case, without the separators that people type or paste. */
+export function defineIdentifier() {
+  return defineText().transform((value) => value.replace(/[\s.-]/g, "").toUpperCase());
+}
+
+/** A SIREN or a SIRET. */
+export function defineCompanyId() {
+  const message = { code: "invalidCompanyId" };
+  return defineIdentifier().test("checksum", message, (value) => !value || isCompanyId(value));
+}
+
+export function defineVatNumber() {
+  const message = { code: "invalidVatNumber" };
+  return defineIdentifier().test("checksum", message, (value) => !value || isVatNumber(value));
+}
+
+export function defineAddress({ isRequired }) {
+  const part = isRequired ? defineText().required(REQUIRED) : defineText();
+  const frenchPostcode = part
+    .transform((value) => value.replace(/\s/g, ""))
+    .matches(/^\d{5}$/, { message: { code: "invalidPostcode" }, excludeEmptyString: true });
+  return object({
+    street: part,
+    postcode: defineText().when("country", { is: "FR", then: () => frenchPostcode }),
+    city: part,
+    country: string().default("FR"),
+  });
+}

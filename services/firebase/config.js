@@ -1,0 +1,18 @@
+/** Returns the Firebase options of this build. Throws an error that names any missing variable. */
+export function readFirebaseConfig() {
+  // Expo inlines a variable only where it is read with dot notation.
+  const variables = {
+    EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
+  };
+  const missingNames = Object.keys(variables).filter((name) => !variables[name]);
+  if (missingNames.length > 0) {
+    throw new Error(`Missing environment variables: ${missingNames.join(", ")}`);
+  }
+  return {
+    apiKey: variables.EXPO_PUBLIC_FIREBASE_API_KEY,
+    projectId: variables.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    appId: variables.EXPO_PUBLIC_FIREBASE_APP_ID,
+  };
+}

@@ -1,0 +1,32 @@
+import CockpitFigures from "../../../components/cockpit/CockpitFigures.jsx";
+import CockpitHeader from "../../../components/cockpit/CockpitHeader.jsx";
+import FirstSteps from "../../../components/cockpit/FirstSteps.jsx";
+import QuotesToInvoice from "../../../components/cockpit/QuotesToInvoice.jsx";
+import UnpaidInvoices from "../../../components/cockpit/UnpaidInvoices.jsx";
+import SyncNotices from "../../../components/sync/SyncNotices.jsx";
+import FloatingButton from "../../../components/ui/FloatingButton.jsx";
+import Screen from "../../../components/ui/Screen.jsx";
+import ScrollBody from "../../../components/ui/ScrollBody.jsx";
+import { useI18n } from "../../../hooks/useI18n.js";
+import { useToday } from "../../../hooks/useToday.js";
+
+export default function CockpitScreen({ navigation }) {
+  const { t } = useI18n();
+  const today = useToday();
+  return (
+    <Screen>
+      <CockpitHeader today={today} />
+      <ScrollBody>
+        <SyncNotices />
+        <CockpitFigures today={today} />
+        <FirstSteps />
+        <UnpaidInvoices today={today} />
+        <QuotesToInvoice today={today} />
+      </ScrollBody>
+      <FloatingButton
+        label={t("documents.new.quote")}
+        onPress={() => navigation.navigate("Document", { type: "quote" })}
+      />
+    </Screen>
+  );
+}

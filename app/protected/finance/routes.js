@@ -1,0 +1,3 @@
+import LedgerScreen from "./ledger.jsx";
+
+export const FINANCE_SCREENS = { Ledger: LedgerScreen };

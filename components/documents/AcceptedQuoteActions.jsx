@@ -1,0 +1,70 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { useDocumentCopy } from "../../hooks/useDocumentCopy.js";
+import { useI18n } from "../../hooks/useI18n.js";
+import { useStore } from "../../hooks/useStore.js";
+import { selectFinalInvoice } from "../../lib/documents/selectors.js";
+import Button from "../ui/Button.jsx";
+import Columns from "../ui/Columns.jsx";
+import Text from "../ui/Text.jsx";
+import DepositSheet from "./DepositSheet.jsx";
+
+export default function AcceptedQuoteActions({ quote, isIssuing, onIssue }) {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  const { confirmVatTreatment, openFinalInvoice } = useDocumentCopy();
+  const finalInvoice = useStore(selectFinalInvoice, quote.id);
+  const [isDepositOpen, setIsDepositOpen] = useState(false);
+  const openDocument = ({ id }) => navigation.push("Document", { documentId: id });
+
+  async function handleRequestDeposit() {
+    setIsDepositOpen(await confirmVatTreatment(quote));
+  }
+
+  /** Opens the deposit invoice even if issuing fails, so that the user sees the draft. */
+  async function handleDepositDraft(draft) {
+    setIsDepositOpen(false);
+    try {
+      await onIssue(draft, { isConfirmed: true });
+    } finally {
+      openDocument(draft);
+    }
+  }
+
+  if (finalInvoice) {
+    return (
+      <>
+        <Text color="muted">{t("errors.quoteAlreadyConverted")}</Text>
+        <Button
+          label={t("documents.actions.openInvoice")}
+          onPress={() => openDocument(finalInvoice)}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <Columns>
+        <Button
+          variant="secondary"
+          label={t("documents.actions.requestDeposit")}
+          isBusy={isIssuing}
+          onPress={handleRequestDeposit}
+        />
+        <Button
+          label={t("documents.actions.convert")}
+          isDisabled={isIssuing}
+          onPress={() => openFinalInvoice(quote)}
+        />
+      </Columns>
+      {isDepositOpen && (
+        <DepositSheet
+          quote={quote}
+          onDraftCreated={handleDepositDraft}
+          onClose={() => setIsDepositOpen(false)}
+        />
+      )}
+    </>
+  );
+}

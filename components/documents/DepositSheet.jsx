@@ -1,0 +1,52 @@
+import { useForm } from "../../hooks/useForm.js";
+import { useI18n } from "../../hooks/useI18n.js";
+import { useStore } from "../../hooks/useStore.js";
+import { depositSchema } from "../../lib/documents/draftForm.js";
+import { createDepositDraft, selectDepositCents } from "../../lib/documents/quotes.js";
+import { parsePercentage } from "../../lib/parseAmount.js";
+import { useAccount } from "../../providers/AccountProvider.jsx";
+import Button from "../ui/Button.jsx";
+import Sheet from "../ui/Sheet.jsx";
+import TextField from "../ui/TextField.jsx";
+import ValueRow from "../ui/ValueRow.jsx";
+
+const DEFAULT_DEPOSIT_PCT = 30;
+
+export default function DepositSheet({ quote, onDraftCreated, onClose }) {
+  const { t, formatAmount, formatNumberInput } = useI18n();
+  const context = useAccount();
+  const form = useForm({
+    initialValues: { depositPct: formatNumberInput(quote.depositPct ?? DEFAULT_DEPOSIT_PCT) },
+    schema: depositSchema,
+    errorFields: { depositExceedsQuote: "depositPct" },
+    async onSubmit({ depositPct }) {
+      await onDraftCreated(await createDepositDraft(context, { quoteId: quote.id, depositPct }));
+    },
+  });
+  const depositCents = useStore(
+    selectDepositCents,
+    quote.id,
+    parsePercentage(form.values.depositPct),
+  );
+
+  return (
+    <Sheet
+      title={t("documents.actions.requestDeposit")}
+      onClose={onClose}
+      footer={<Button label={t("documents.deposit.submit")} onPress={form.submit} />}
+    >
+      <TextField
+        type="decimal"
+        suffix="%"
+        label={t("documents.fields.depositPct")}
+        hint={t("documents.deposit.hint")}
+        {...form.getField("depositPct")}
+      />
+      <ValueRow
+        isEmphasized
+        label={t("documents.deposit.amount")}
+        value={depositCents === null ? "–" : formatAmount(depositCents)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { getContactName } from "../../../functions/domain/parties.js";
+import { useI18n } from "../../../hooks/useI18n.js";
+import { useStore } from "../../../hooks/useStore.js";
+import { selectRecentContacts } from "../../../lib/documents/selectors.js";
+import { selectRow } from "../../../lib/store/selectors.js";
+import ContactField from "../../contacts/ContactField.jsx";
+import Card from "../../ui/Card.jsx";
+import Pill from "../../ui/Pill.jsx";
+import PillRow from "../../ui/PillRow.jsx";
+import ValueRow from "../../ui/ValueRow.jsx";
+
+function RecentContacts({ onSelect }) {
+  const contacts = useStore(selectRecentContacts);
+  if (contacts.length === 0) return null;
+  return (
+    <PillRow isScrollable>
+      {contacts.map((contact) => (
+        <Pill
+          key={contact.id}
+          label={getContactName(contact)}
+          onPress={() => onSelect(contact.id)}
+        />
+      ))}
+    </PillRow>
+  );
+}
+
+/** `isFixed` applies to a draft that takes its client from another document. */
+export default function ClientCard({ field, isFixed }) {
+  const { t } = useI18n();
+  const contact = useStore(selectRow, "contacts", field.value);
+  return (
+    <Card>
+      {isFixed && contact ? (
+        <ValueRow label={t("contacts.kinds.client")} value={getContactName(contact)} />
+      ) : (
+        <ContactField {...field} />
+      )}
+      {!contact && <RecentContacts onSelect={field.onChange} />}
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { memo, useState } from "react";
+
+import { assertRule } from "../../../functions/domain/errors.js";
+import { MAX_LINE_COUNT } from "../../../functions/domain/limits.js";
+import { calculateDocumentTotals } from "../../../functions/domain/totals.js";
+import { applyVatTreatment } from "../../../functions/domain/vatTreatment.js";
+import { useDraftLines } from "../../../hooks/useDraftLines.js";
+import { useI18n } from "../../../hooks/useI18n.js";
+import { useStore } from "../../../hooks/useStore.js";
+import { parseLines } from "../../../lib/documents/draftForm.js";
+import { selectCurrentDeductions } from "../../../lib/documents/drafts.js";
+import { createLineSuggester } from "../../../lib/documents/lineSuggestions.js";
+import { useAccount } from "../../../providers/AccountProvider.jsx";
+import Button from "../../ui/Button.jsx";
+import Section from "../../ui/Section.jsx";
+import TotalsCard from "../TotalsCard.jsx";
+import LineEditor from "./LineEditor.jsx";
+
+const MemoizedLineEditor = memo(LineEditor);
+
+/** The lines of a draft and their live totals. An empty draft's line is focused once it has a client. */
+export default function LineList({ initialDraft, vatTreatment, hasClient, isSubmitted, onChange }) {
+  const { t } = useI18n();
+  const { store } = useAccount();
+  const { lineValues, actions } = useDraftLines(initialDraft, onChange);
+  const deductions = useStore(selectCurrentDeductions, initialDraft);
+  const [suggestLines] = useState(() => createLineSuggester(store.getState(), initialDraft.id));
+  const [initialBlankLineId] = useState(initialDraft.lines.length === 0 ? lineValues[0]?.id : null);
+  const [addedLineId, setAddedLineId] = useState(null);
+  const focusedLineId = addedLineId ?? (hasClient ? initialBlankLineId : null);
+  const lines = applyVatTreatment(parseLines(lineValues), vatTreatment);
+
+  function handleAddLine() {
+    assertRule(lineValues.length < MAX_LINE_COUNT, "tooManyLines", { max: MAX_LINE_COUNT });
+    setAddedLineId(actions.addLine());
+  }
+
+  return (
+    <Section title={t("documents.lines")}>
+      {lineValues.map((values, index) => (
+        <MemoizedLineEditor
+          key={values.id}
+          values={values}
+          index={index}
+          vatTreatment={vatTreatment}
+          isFocusRequested={values.id === focusedLineId}
+          isSubmitted={isSubmitted}
+          actions={actions}
+          suggestLines={suggestLines}
+        />
+      ))}
+      <Button
+        variant="outline"
+        icon="plus"
+        label={t("documents.line.add")}
+        onPress={handleAddLine}
+      />
+      <TotalsCard
+        totals={calculateDocumentTotals({ ...initialDraft, lines, deductions })}
+        deductions={deductions}
+        vatTreatment={vatTreatment}
+      />
+    </Section>
+  );
+}

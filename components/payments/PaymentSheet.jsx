@@ -1,0 +1,58 @@
+import { useConfirmEntryDate } from "../../hooks/useConfirmEntryDate.js";
+import { useForm } from "../../hooks/useForm.js";
+import { useI18n } from "../../hooks/useI18n.js";
+import { useStore } from "../../hooks/useStore.js";
+import { useToday } from "../../hooks/useToday.js";
+import { getProposedPaymentCents } from "../../lib/documents/advance.js";
+import { selectDocumentSummary } from "../../lib/documents/summaries.js";
+import { recordPayment } from "../../lib/payments/commands.js";
+import { paymentSchema } from "../../lib/payments/schemas.js";
+import { selectLastPaymentMethod } from "../../lib/payments/selectors.js";
+import { useAccount } from "../../providers/AccountProvider.jsx";
+import { useFeedback } from "../../providers/FeedbackProvider.jsx";
+import Button from "../ui/Button.jsx";
+import Sheet from "../ui/Sheet.jsx";
+import Text from "../ui/Text.jsx";
+import PaymentFields from "./PaymentFields.jsx";
+
+export default function PaymentSheet({ invoiceId, onClose }) {
+  const { t, formatAmountInput } = useI18n();
+  const context = useAccount();
+  const { showMessage } = useFeedback();
+  const today = useToday();
+  const confirmEntryDate = useConfirmEntryDate(today);
+  const summary = useStore(selectDocumentSummary, invoiceId, today);
+  const method = useStore(selectLastPaymentMethod);
+  const form = useForm({
+    initialValues: {
+      amountCents: formatAmountInput(getProposedPaymentCents(summary)),
+      date: today,
+      method,
+    },
+    schema: paymentSchema,
+    errorFields: { paymentExceedsBalance: "amountCents", dateInFuture: "date" },
+    async onSubmit(values) {
+      if (!(await confirmEntryDate(values.date))) return;
+      await recordPayment(context, { ...values, documentId: invoiceId });
+      showMessage(t("payments.recorded", { amountCents: values.amountCents }));
+      context.services.haptics.signalSuccess();
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet
+      title={t("payments.sheetTitle")}
+      isDirty={form.isDirty}
+      onClose={onClose}
+      footer={<Button label={t("payments.save")} onPress={form.submit} />}
+    >
+      <Text color="muted">{`${summary.document.number} · ${summary.clientName}`}</Text>
+      <PaymentFields
+        form={form}
+        today={today}
+        amountHint={t("payments.balanceHint", { balanceCents: summary.balanceCents })}
+      />
+    </Sheet>
+  );
+}

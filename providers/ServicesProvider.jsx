@@ -1,0 +1,11 @@
+import { createContext, use } from "react";
+
+const ServicesContext = createContext(null);
+
+export function useServices() {
+  return use(ServicesContext);
+}
+
+export default function ServicesProvider({ services, children }) {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}

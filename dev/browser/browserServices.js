@@ -1,0 +1,30 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { browserLocalPersistence } from "firebase/auth";
+
+import { appState } from "../../services/appState.js";
+import { clock } from "../../services/clock.js";
+import { fileServices } from "./files.js";
+import { browserViews } from "./views.jsx";
+
+// Stand-ins for the phone's services, so that a browser can render the screens for screenshots.
+
+export function createAuthPersistence() {
+  return browserLocalPersistence;
+}
+
+export function createDeviceServices() {
+  return {
+    ...fileServices,
+    appState,
+    clock,
+    haptics: { signalSuccess() {} },
+    keyValueStorage: AsyncStorage,
+    locale: {
+      getLanguages: () => navigator.languages.map((tag) => tag.slice(0, 2)),
+      getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    },
+    network: { isOnline: async () => true, subscribe: () => () => {} },
+    random: { createId: () => crypto.randomUUID(), getFraction: Math.random },
+    views: browserViews,
+  };
+}

@@ -1,0 +1,31 @@
+/** The file system, printer and share sheet. `sharing.sharedFiles` records what left the app. */
+export function createFakeFileServices() {
+  const contentsByUri = new Map();
+  const sharedFiles = [];
+  const printedPages = [];
+  return {
+    fileSystem: {
+      contentsByUri,
+      async writeExportFile(fileName, content) {
+        const uri = `file:///exports/${fileName}`;
+        contentsByUri.set(uri, content);
+        return uri;
+      },
+    },
+    printer: {
+      printedPages,
+      /** Records `html` and returns a valid, blank PDF. */
+      async printToPdf(html) {
+        printedPages.push(html);
+        const { PDFDocument } = await import("@cantoo/pdf-lib");
+        return (await PDFDocument.create()).save();
+      },
+    },
+    sharing: {
+      sharedFiles,
+      async shareFile(uri, { mimeType, title }) {
+        sharedFiles.push({ fileName: title, mimeType, content: contentsByUri.get(uri) });
+      },
+    },
+  };
+}

@@ -9,11 +9,13 @@ import {
   createFirebaseClients,
   createFirebaseServices,
 } from "./services/firebase/firebaseServices.js";
+import { createMediaStore } from "./services/mediaStore.js";
 
 const clients = createFirebaseClients({
   config: readFirebaseConfig(),
   persistence: createAuthPersistence(),
 });
-const services = { ...createDeviceServices(), ...createFirebaseServices(clients) };
+const baseServices = { ...createDeviceServices(), ...createFirebaseServices(clients) };
+const services = { ...baseServices, mediaStore: createMediaStore(baseServices) };
 
 registerRootComponent(() => createElement(App, { services }));

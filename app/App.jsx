@@ -3,6 +3,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import FeedbackProvider from "../providers/FeedbackProvider.jsx";
+import LinkProvider from "../providers/LinkProvider.jsx";
 import PreferencesProvider from "../providers/PreferencesProvider.jsx";
 import ServicesProvider from "../providers/ServicesProvider.jsx";
 import SessionProvider, { useUser } from "../providers/SessionProvider.jsx";
@@ -24,9 +25,11 @@ export default function App({ services }) {
             <PreferencesProvider>
               <ThemeProvider>
                 <FeedbackProvider>
-                  <SessionProvider>
-                    <SessionRoot />
-                  </SessionProvider>
+                  <LinkProvider>
+                    <SessionProvider>
+                      <SessionRoot />
+                    </SessionProvider>
+                  </LinkProvider>
                 </FeedbackProvider>
               </ThemeProvider>
             </PreferencesProvider>

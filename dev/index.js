@@ -6,6 +6,7 @@ import App from "../app/App.jsx";
 import { createFirebaseServices } from "../services/firebase/firebaseServices.js";
 import DemoSignInButton from "./DemoSignInButton.jsx";
 import { createEmulatorClients } from "./emulators.js";
+import { createFakeMediaStore } from "./fakes/mediaStore.js";
 
 // The phone's modules throw when they are evaluated in a browser, hence `require`.
 const { createDeviceServices, createAuthPersistence } =
@@ -19,6 +20,7 @@ const clients = createEmulatorClients({
 const services = {
   ...deviceServices,
   ...createFirebaseServices(clients),
+  mediaStore: createFakeMediaStore(deviceServices),
   views: { ...deviceServices.views, SignInFooter: DemoSignInButton },
 };
 

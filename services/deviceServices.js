@@ -4,30 +4,52 @@ import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { getCalendars, getLocales } from "expo-localization";
 
 import { appState } from "./appState.js";
+import { biometrics } from "./biometrics.js";
+import { calendarFetcher } from "./calendarFetcher.js";
 import { clock } from "./clock.js";
+import { contactPicker } from "./contactPicker.js";
 import { fileSystem } from "./fileSystem.js";
+import { imagePicker } from "./imagePicker.js";
+import { linking } from "./linking.js";
+import { liveActivity } from "./liveActivity.js";
+import { mailComposer } from "./mailComposer.js";
+import { mediaCache } from "./mediaCache.js";
 import { network } from "./network.js";
+import { notifications } from "./notifications.js";
 import { printer } from "./printer.js";
 import { sharing } from "./sharing.js";
+import { shortcuts } from "./shortcuts.js";
 import DateTimePicker, { isDateTimePickerInline } from "./views/DateTimePicker.jsx";
 import HtmlView from "./views/HtmlView.jsx";
+import RichTextInput from "./views/RichTextInput.jsx";
+import { widgets } from "./widgets.js";
 
 /** Returns the services that the phone itself provides. */
 export function createDeviceServices() {
   return {
     appState,
+    biometrics,
+    calendarFetcher,
     clock,
+    contactPicker,
     fileSystem,
     haptics: { signalSuccess: () => notificationAsync(NotificationFeedbackType.Success) },
+    imagePicker,
     keyValueStorage: AsyncStorage,
+    linking,
+    liveActivity,
     locale: {
       getLanguages: () => getLocales().map(({ languageCode }) => languageCode),
       getTimeZone: () => getCalendars()[0].timeZone,
     },
+    mailComposer,
+    mediaCache,
     network,
+    notifications,
     printer,
     random: { createId: randomUUID, getFraction: Math.random },
     sharing,
-    views: { DateTimePicker, isDateTimePickerInline, HtmlView },
+    shortcuts,
+    views: { DateTimePicker, isDateTimePickerInline, HtmlView, RichTextInput },
   };
 }

@@ -12,4 +12,9 @@ export const fileSystem = {
     file.write(content);
     return file.uri;
   },
+
+  async clearExports() {
+    const directory = getExportDirectory();
+    if (directory.exists) directory.delete();
+  },
 };

@@ -1,6 +1,8 @@
 import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
 
 export const sharing = {
+  shareText: (message) => Share.share({ message }),
   shareFile: (uri, { mimeType, uti, title }) =>
     shareAsync(uri, { mimeType, UTI: uti, dialogTitle: title }),
 };

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useStore } from "../../hooks/useStore.js";
 import { selectAccountStage } from "../../lib/account/selectors.js";
 import NavigationRoot from "../NavigationRoot.jsx";
+import BackgroundTasks from "./BackgroundTasks.jsx";
 import { STACK_SCREENS } from "./routes.js";
 import BusinessSetupScreen from "./setup/business-setup.jsx";
 import FirstSyncScreen from "./setup/first-sync.jsx";
@@ -20,6 +21,7 @@ export default function AccountNavigator() {
   const stage = useStore(selectAccountStage);
   return (
     <NavigationRoot>
+      {stage === "ready" && <BackgroundTasks />}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(SCREENS_BY_STAGE[stage]).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />

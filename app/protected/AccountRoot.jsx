@@ -4,6 +4,7 @@ import Screen from "../../components/ui/Screen.jsx";
 import { useOpenAccount } from "../../hooks/useOpenAccount.js";
 import AccountProvider from "../../providers/AccountProvider.jsx";
 import AccountNavigator from "./AccountNavigator.jsx";
+import LockGate from "./lock/LockGate.jsx";
 
 /** Opens the local store of the signed-in account, then renders its screens. */
 export default function AccountRoot({ uid }) {
@@ -17,7 +18,9 @@ export default function AccountRoot({ uid }) {
   }
   return (
     <AccountProvider context={context}>
-      <AccountNavigator />
+      <LockGate>
+        <AccountNavigator />
+      </LockGate>
     </AccountProvider>
   );
 }

@@ -1,13 +1,16 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { BottomTabBar, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import TimerBar from "../../components/pomodoro/TimerBar.jsx";
 import { useI18n } from "../../hooks/useI18n.js";
 import { useTheme } from "../../providers/ThemeProvider.jsx";
+import AgendaScreen from "./agenda/agenda.jsx";
 import CockpitScreen from "./cockpit/cockpit.jsx";
 import ContactListScreen from "./contacts/contact-list.jsx";
 import DocumentListScreen from "./documents/document-list.jsx";
+import TaskListScreen from "./tasks/task-list.jsx";
 
 const TAB_BAR_HEIGHT = 64;
 
@@ -17,7 +20,18 @@ const TABS = [
   { name: "Cockpit", component: CockpitScreen, icon: "speedometer" },
   { name: "Documents", component: DocumentListScreen, icon: "document-text" },
   { name: "Contacts", component: ContactListScreen, icon: "people" },
+  { name: "Agenda", component: AgendaScreen, icon: "calendar" },
+  { name: "Tasks", component: TaskListScreen, icon: "checkbox" },
 ];
+
+function renderTabBar(props) {
+  return (
+    <>
+      <TimerBar />
+      <BottomTabBar {...props} />
+    </>
+  );
+}
 
 export default function TabNavigator() {
   const { t } = useI18n();
@@ -25,6 +39,7 @@ export default function TabNavigator() {
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,

@@ -7,6 +7,7 @@ import { useStore } from "../../hooks/useStore.js";
 import { SPACING } from "../../lib/design/tokens.js";
 import { selectPendingQuoteTotals } from "../../lib/documents/selectors.js";
 import { selectMonthFigures } from "../../lib/finance/selectors.js";
+import AppointmentsFigure from "../agenda/AppointmentsFigure.jsx";
 import Columns from "../ui/Columns.jsx";
 import FigureCard from "../ui/FigureCard.jsx";
 
@@ -38,7 +39,7 @@ export default function CockpitFigures({ today }) {
           label={t("cockpit.contributions")}
           value={formatAmount(contributionCents)}
           caption={t("cockpit.estimate", { rate })}
-          onPress={() => navigation.navigate("Ledger", { period: month })}
+          onPress={() => navigation.navigate("Declarations")}
         />
       </Columns>
       <Columns>
@@ -49,6 +50,7 @@ export default function CockpitFigures({ today }) {
           caption={t("cockpit.quoteCount", { count: pendingQuotes.count })}
           onPress={() => navigation.navigate("Documents", { type: "quote", status: "sent" })}
         />
+        <AppointmentsFigure />
       </Columns>
     </View>
   );

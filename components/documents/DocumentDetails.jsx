@@ -6,6 +6,8 @@ import { useStore } from "../../hooks/useStore.js";
 import { useToday } from "../../hooks/useToday.js";
 import { MAX_FORM_WIDTH } from "../../lib/design/tokens.js";
 import { selectDocumentSummary } from "../../lib/documents/summaries.js";
+import FacturXSection from "../facturx/FacturXSection.jsx";
+import QuoteMissionSection from "../missions/QuoteMissionSection.jsx";
 import InvoicePayments from "../payments/InvoicePayments.jsx";
 import IconButton from "../ui/IconButton.jsx";
 import ScrollBody from "../ui/ScrollBody.jsx";
@@ -65,6 +67,8 @@ export default function DocumentDetails({ documentId, isIssuing, onIssue, onReco
         </Section>
         <InvoicePayments invoiceId={documentId} />
         <RelatedDocuments document={document} today={today} />
+        {summary.status === "accepted" && <QuoteMissionSection quote={document} />}
+        <FacturXSection document={document} />
         {isIssued(document) && <OtherActions summary={summary} />}
       </ScrollBody>
     </>

@@ -3,7 +3,9 @@ import { browserLocalPersistence } from "firebase/auth";
 
 import { appState } from "../../services/appState.js";
 import { clock } from "../../services/clock.js";
+import { createFakeDeviceServices } from "../fakes/fakeDeviceServices.js";
 import { fileServices } from "./files.js";
+import { mediaServices } from "./media.js";
 import { browserViews } from "./views.jsx";
 
 // Stand-ins for the phone's services, so that a browser can render the screens for screenshots.
@@ -14,10 +16,11 @@ export function createAuthPersistence() {
 
 export function createDeviceServices() {
   return {
+    ...createFakeDeviceServices(),
     ...fileServices,
+    ...mediaServices,
     appState,
     clock,
-    haptics: { signalSuccess() {} },
     keyValueStorage: AsyncStorage,
     locale: {
       getLanguages: () => navigator.languages.map((tag) => tag.slice(0, 2)),

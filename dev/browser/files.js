@@ -1,5 +1,6 @@
 export const fileServices = {
   fileSystem: {
+    async clearExports() {},
     writeExportFile: async (fileName, content) =>
       URL.createObjectURL(new File([content], fileName)),
   },
@@ -9,6 +10,7 @@ export const fileServices = {
     },
   },
   sharing: {
+    shareText: (text) => navigator.clipboard.writeText(text),
     async shareFile(uri, { title }) {
       Object.assign(document.createElement("a"), { href: uri, download: title }).click();
     },

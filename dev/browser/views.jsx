@@ -1,6 +1,8 @@
 import { format } from "date-fns/format";
 import { parse } from "date-fns/parse";
 
+import RichTextInput from "./RichTextInput.jsx";
+
 const INPUT_FORMATS = { date: "yyyy-MM-dd", time: "HH:mm" };
 
 function DateTimePicker({ mode, value, onChange }) {
@@ -33,4 +35,9 @@ function HtmlView({ html, label }) {
   );
 }
 
-export const browserViews = { DateTimePicker, isDateTimePickerInline: true, HtmlView };
+export const browserViews = {
+  DateTimePicker,
+  isDateTimePickerInline: true,
+  HtmlView,
+  RichTextInput,
+};

@@ -1,6 +1,11 @@
 import { addBilling } from "./billing.js";
+import { addDeclarations } from "./declarations.js";
+import { addEvents } from "./events.js";
 import { createGenerator } from "./generator.js";
 import { addBusiness, addContacts } from "./parties.js";
+import { addSops } from "./sops.js";
+import { addTemplates } from "./templates.js";
+import { addWork } from "./work.js";
 
 /** "demo" is a believable year. "usual" has about 5,000 rows and "large" about 50,000. */
 export const BUSINESS_SIZES = {
@@ -9,7 +14,15 @@ export const BUSINESS_SIZES = {
   large: { dayCount: 3650, jobCount: 3000 },
 };
 
-const FEATURE_GENERATORS = [addContacts, addBilling];
+const FEATURE_GENERATORS = [
+  addContacts,
+  addBilling,
+  addTemplates,
+  addDeclarations,
+  addWork,
+  addEvents,
+  addSops,
+];
 
 /** Returns the rows of a cartographer's business by table. Size "empty" has only the Business. */
 export function generateBusiness({ uid, today, size, seed = 1 }) {

@@ -7,6 +7,7 @@ import { hasLineAmount } from "../../functions/domain/totals.js";
 import { buildDocumentHtml } from "../export/document/documentHtml.js";
 import { buildFileName } from "../export/fileName.js";
 import { PDF_TYPE, shareFile } from "../export/shareFile.js";
+import { attachFacturX } from "../facturx/attach.js";
 import { createStateReader } from "../store/selectors.js";
 
 /** Returns an issued document as it is, or a draft with the snapshot that it would get today. */
@@ -32,9 +33,10 @@ export async function renderDocumentHtml(context, documentId) {
 export async function renderDocumentPdf(context, documentId) {
   const document = await readPrintableDocument(context, documentId);
   const clientName = getContactName(document.snapshot.client);
+  const pdfBytes = await context.services.printer.printToPdf(buildDocumentHtml(document));
   return {
     fileName: buildFileName(`${document.number ?? "Brouillon"} ${clientName}`, "pdf"),
-    content: await context.services.printer.printToPdf(buildDocumentHtml(document)),
+    content: await attachFacturX(document, pdfBytes),
     type: PDF_TYPE,
   };
 }

@@ -6,6 +6,7 @@ import {
   signOut,
 } from "firebase/auth";
 
+import { ServiceError } from "../../lib/errors.js";
 import { awaitRequest } from "./request.js";
 
 export function createAuth(auth) {
@@ -32,6 +33,13 @@ export function createAuth(auth) {
       } catch (error) {
         if (error.code !== "wrongCredentials") throw error;
       }
+    },
+
+    /** Resolves to the bearer token of HTTP functions. */
+    async getIdToken() {
+      await awaitRequest(auth.authStateReady());
+      if (!auth.currentUser) throw new ServiceError("signInRequired");
+      return awaitRequest(auth.currentUser.getIdToken());
     },
 
     signOut: () => signOut(auth),

@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
 
+import { createFakeDeviceServices } from "../../dev/fakes/fakeDeviceServices.js";
 import { ServiceError } from "../../lib/errors.js";
 import { createObservable } from "../../lib/observable.js";
 import { createFakeFileServices } from "./fakes/files.js";
+import { createTestMediaServices } from "./fakes/media.js";
 import { createMemoryBackend } from "./fakes/memoryBackend.js";
 import { createMemoryStorage } from "./fakes/memoryStorage.js";
 
@@ -31,8 +33,9 @@ function requireNetwork(service, network) {
 export function createTestServices({ backend = createMemoryBackend(), ...overrides } = {}) {
   const remoteServices = backend.connect();
   const network = createFakeNetwork();
-  return {
+  const services = {
     ...remoteServices,
+    ...createFakeDeviceServices(),
     ...createFakeFileServices(),
     backend,
     network,
@@ -40,10 +43,10 @@ export function createTestServices({ backend = createMemoryBackend(), ...overrid
     callables: requireNetwork(remoteServices.callables, network),
     appState: createObservable("active"),
     clock: backend.clock,
-    haptics: { signalSuccess() {} },
     keyValueStorage: createMemoryStorage(),
     locale: { getLanguages: () => ["en"], getTimeZone: () => "Europe/Paris" },
     random: { createId: randomUUID, getFraction: () => 0 },
     ...overrides,
   };
+  return { ...services, ...createTestMediaServices(services), ...overrides };
 }

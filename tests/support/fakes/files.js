@@ -2,10 +2,12 @@
 export function createFakeFileServices() {
   const contentsByUri = new Map();
   const sharedFiles = [];
+  const sharedTexts = [];
   const printedPages = [];
   return {
     fileSystem: {
       contentsByUri,
+      clearExports: async () => contentsByUri.clear(),
       async writeExportFile(fileName, content) {
         const uri = `file:///exports/${fileName}`;
         contentsByUri.set(uri, content);
@@ -23,6 +25,8 @@ export function createFakeFileServices() {
     },
     sharing: {
       sharedFiles,
+      sharedTexts,
+      shareText: async (text) => void sharedTexts.push(text),
       async shareFile(uri, { mimeType, title }) {
         sharedFiles.push({ fileName: title, mimeType, content: contentsByUri.get(uri) });
       },

@@ -1,5 +1,7 @@
 import { TextInput, View } from "react-native";
 
+import RichTextInput from "./RichTextInput.jsx";
+
 /** A text field labelled "date picker" or "time picker" that takes a local ISO date and time. */
 function DateTimePicker({ mode, onChange }) {
   return (
@@ -12,4 +14,4 @@ function HtmlView({ html, label }) {
   return <View aria-label={label} html={html} />;
 }
 
-export const fakeViews = { DateTimePicker, isDateTimePickerInline: false, HtmlView };
+export const fakeViews = { DateTimePicker, isDateTimePickerInline: false, HtmlView, RichTextInput };

@@ -1,0 +1,15 @@
+import { useCalendarImport } from "../../hooks/useCalendarImport.js";
+import { useNativeSurfaces } from "../../hooks/useNativeSurfaces.js";
+import { usePomodoroLifecycle } from "../../hooks/usePomodoroLifecycle.js";
+import { useReminderScheduler } from "../../hooks/useReminderScheduler.js";
+import { useVatThresholdWatcher } from "../../hooks/useVatThresholdWatcher.js";
+
+/** Runs the effects that belong to no screen. It is mounted once the Business exists. */
+export default function BackgroundTasks() {
+  useCalendarImport();
+  useNativeSurfaces();
+  usePomodoroLifecycle();
+  useReminderScheduler();
+  useVatThresholdWatcher();
+  return null;
+}

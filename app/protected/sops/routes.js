@@ -1,0 +1,2 @@
+// SKELETON
+export const SOP_SCREENS = {};

@@ -1,0 +1,2 @@
+// SKELETON
+export const TASK_SCREENS = {};

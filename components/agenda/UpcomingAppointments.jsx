@@ -1,0 +1,4 @@
+// SKELETON
+export default function UpcomingAppointments() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export default function NextDeclaration() {
+  return null;
+}

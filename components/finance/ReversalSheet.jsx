@@ -1,0 +1,4 @@
+// SKELETON
+export default function ReversalSheet() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function createFakeMediaCache() {
+  return { clear: async () => {} };
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function createSetCalendarFeedTokenHandler(_dependencies) {
+  return () => null;
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export async function attachFacturX(_document, pdfBytes) {
+  return pdfBytes;
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function selectUpcomingDeadlines(_state, _today) {
+  return [];
+}

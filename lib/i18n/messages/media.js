@@ -1,0 +1,4 @@
+// SKELETON
+export const fr = {};
+
+export const en = {};

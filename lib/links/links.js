@@ -1,0 +1,4 @@
+// SKELETON
+export function buildLink(routeName, _params) {
+  return `alidade://${routeName}`;
+}

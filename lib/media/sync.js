@@ -1,0 +1,2 @@
+// SKELETON
+export async function syncMedia(_context, _backoff) {}

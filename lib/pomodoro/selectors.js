@@ -1,0 +1,4 @@
+// SKELETON
+export function selectTimerSummary(_state) {
+  return null;
+}

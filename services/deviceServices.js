@@ -51,5 +51,6 @@ export function createDeviceServices() {
     sharing,
     shortcuts,
     views: { DateTimePicker, isDateTimePickerInline, HtmlView, RichTextInput },
+    widgets,
   };
 }

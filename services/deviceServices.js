@@ -2,7 +2,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { getCalendars, getLocales } from "expo-localization";
+import { Platform } from "react-native";
 
+import { createSystemUiTracker } from "../lib/lock/systemUiTracker.js";
 import { appState } from "./appState.js";
 import { biometrics } from "./biometrics.js";
 import { calendarFetcher } from "./calendarFetcher.js";
@@ -26,15 +28,18 @@ import { widgets } from "./widgets.js";
 
 /** Returns the services that the phone itself provides. */
 export function createDeviceServices() {
+  const systemUi = createSystemUiTracker();
+  // Android shows system screens as other activities, which put the app in the background.
+  const trackService = Platform.OS === "android" ? systemUi.trackService : (service) => service;
   return {
     appState,
     biometrics,
     calendarFetcher,
     clock,
-    contactPicker,
+    contactPicker: trackService(contactPicker),
     fileSystem,
     haptics: { signalSuccess: () => notificationAsync(NotificationFeedbackType.Success) },
-    imagePicker,
+    imagePicker: trackService(imagePicker),
     keyValueStorage: AsyncStorage,
     linking,
     liveActivity,
@@ -42,14 +47,15 @@ export function createDeviceServices() {
       getLanguages: () => getLocales().map(({ languageCode }) => languageCode),
       getTimeZone: () => getCalendars()[0].timeZone,
     },
-    mailComposer,
+    mailComposer: trackService(mailComposer),
     mediaCache,
     network,
     notifications,
     printer,
     random: { createId: randomUUID, getFraction: Math.random },
-    sharing,
+    sharing: trackService(sharing),
     shortcuts,
+    systemUi,
     views: { DateTimePicker, isDateTimePickerInline, HtmlView, RichTextInput },
     widgets,
   };

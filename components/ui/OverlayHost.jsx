@@ -10,7 +10,7 @@ export default function OverlayHost({ children }) {
   const overlayCount = useObservable(useFeedback().overlayCount);
   return (
     <Portal.Host>
-      <View aria-hidden={overlayCount > 0} style={styles.content}>
+      <View collapsable={false} aria-hidden={overlayCount > 0} style={styles.content}>
         {children}
       </View>
       <FeedbackHost />

@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent } from "react";
-import { BackHandler, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useBackButton } from "../../hooks/useBackButton.js";
 import { useConfirmDiscard } from "../../hooks/useDiscardGuard.js";
 import { useI18n } from "../../hooks/useI18n.js";
 import { RADII, SPACING } from "../../lib/design/tokens.js";
@@ -31,15 +31,7 @@ export default function Sheet({ title, footer, isDirty, isFullHeight, onClose, c
     if (!isDirty || (await confirmDiscard())) onClose();
   }
 
-  const handleBackPress = useEffectEvent(() => {
-    handleClose();
-    return true;
-  });
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useBackButton(handleClose);
 
   return (
     <Overlay>

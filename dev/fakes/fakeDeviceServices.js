@@ -1,3 +1,4 @@
+import { createSystemUiTracker } from "../../lib/lock/systemUiTracker.js";
 import { createFakeBiometrics } from "./biometrics.js";
 import { createFakeCalendarFetcher } from "./calendarFetcher.js";
 import { createFakeContactPicker } from "./contactPicker.js";
@@ -23,6 +24,7 @@ export function createFakeDeviceServices() {
     mediaCache: createFakeMediaCache(),
     notifications: createFakeNotifications(),
     shortcuts: createFakeShortcuts(),
+    systemUi: createSystemUiTracker(),
     widgets: createFakeWidgets(),
     haptics: { signalSuccess() {} },
   };

@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from "react";
+import { BackHandler } from "react-native";
+
+/** Makes Android's back button call `onPress` instead of navigating, while mounted. */
+export function useBackButton(onPress) {
+  const handlePress = useEffectEvent(onPress);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}

@@ -17,6 +17,8 @@ import { createDriver } from "./driver.js";
 const LOGINS_BY_ACCOUNT = {
   filled: DEMO_LOGIN,
   empty: EMPTY_LOGIN,
+  // A separate browser profile, because the lock stays on after its scene.
+  locked: EMPTY_LOGIN,
   new: NEW_LOGIN,
   signedOut: null,
 };

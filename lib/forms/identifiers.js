@@ -1,3 +1,4 @@
+import { isValidBIC, isValidIBAN } from "ibantools";
 import { validate as validateSiren } from "stdnum/lib/cjs/fr/siren.js";
 import { validate as validateSiret } from "stdnum/lib/cjs/fr/siret.js";
 import { validate as validateFrenchVatNumber } from "stdnum/lib/cjs/fr/tva.js";
@@ -17,19 +18,27 @@ function isVatNumber(value) {
 }
 
 /** Casts an identifier to upper case, without the separators that people type or paste. */
-export function defineIdentifier() {
-  return defineText().transform((value) => value.replace(/[\s.-]/g, "").toUpperCase());
+function defineIdentifier(code, isValid) {
+  return defineText()
+    .transform((value) => value.replace(/[\s.-]/g, "").toUpperCase())
+    .test("checksum", { code }, (value) => !value || isValid(value));
 }
 
 /** A SIREN or a SIRET. */
 export function defineCompanyId() {
-  const message = { code: "invalidCompanyId" };
-  return defineIdentifier().test("checksum", message, (value) => !value || isCompanyId(value));
+  return defineIdentifier("invalidCompanyId", isCompanyId);
 }
 
 export function defineVatNumber() {
-  const message = { code: "invalidVatNumber" };
-  return defineIdentifier().test("checksum", message, (value) => !value || isVatNumber(value));
+  return defineIdentifier("invalidVatNumber", isVatNumber);
+}
+
+export function defineIban() {
+  return defineIdentifier("invalidIban", isValidIBAN);
+}
+
+export function defineBic() {
+  return defineIdentifier("invalidBic", isValidBIC);
 }
 
 export function defineAddress({ isRequired }) {

@@ -1,4 +1,19 @@
-// SKELETON
+/**
+ * `selectImages(images)` sets the `{ bytes, width, height }` result of the next pick; without it
+ * the user cancels. `requests` records the options of each pick.
+ */
 export function createFakeImagePicker() {
-  return {};
+  const deniedSources = new Set();
+  const selections = [];
+  const requests = [];
+  return {
+    requests,
+    selectImages: (images) => void selections.push(images),
+    denyAccess: (source) => void deniedSources.add(source),
+    requestAccess: async (source) => !deniedSources.has(source),
+    async pick(options) {
+      requests.push(options);
+      return selections.shift() ?? [];
+    },
+  };
 }

@@ -1,0 +1,54 @@
+import { buildMediaUrl, validateImage } from "../../functions/domain/media.js";
+import { memoizeByObject } from "../collections.js";
+import { isConnectionError } from "../errors.js";
+import { cacheImage } from "./images.js";
+import { selectIsImageInUse, selectReferencedUrls } from "./selectors.js";
+
+// An open form can hold a picked image that no row uses yet. It is pruned after the next launch.
+const getPickedUris = memoizeByObject(() => new Set());
+
+// Prefetching asks for a failed image once per launch. Its view or export asks again, and reports.
+const getFailedUrls = memoizeByObject(() => new Set());
+
+/** Writes the JPEG or PNG `bytes` to a new file of the cache, and resolves to its `localUri`. */
+export async function storeImage({ services, store, uid }, bytes) {
+  const localUri = `${uid}/${services.random.createId()}.${validateImage(bytes).extension}`;
+  getPickedUris(store).add(localUri);
+  await services.mediaCache.write(localUri, bytes);
+  return localUri;
+}
+
+async function pruneFiles({ services, store }, localUris) {
+  for (const localUri of localUris) {
+    const isInUse = selectIsImageInUse(store.getState(), buildMediaUrl(localUri));
+    if (!isInUse && !getPickedUris(store).has(localUri)) await services.mediaCache.remove(localUri);
+  }
+}
+
+async function prefetchImages(context, urls, signal) {
+  const failedUrls = getFailedUrls(context.store);
+  for (const url of urls.filter((candidate) => !failedUrls.has(candidate))) {
+    if (signal?.aborted) return;
+    try {
+      const localUri = await cacheImage(context, { url });
+      // Sign-out may have cleared the cache during the download.
+      if (signal?.aborted) await context.services.mediaCache.remove(localUri);
+    } catch (error) {
+      if (isConnectionError(error)) return;
+      failedUrls.add(url);
+    }
+  }
+}
+
+/**
+ * Makes the cache match the rows: deletes unused files and downloads missing ones, so that exports
+ * work offline. It stops without a connection, or when the AbortSignal `signal` aborts.
+ */
+export async function refreshImageCache(context, signal) {
+  const localUris = await context.services.mediaCache.list(context.uid);
+  await pruneFiles(context, localUris);
+  const cachedUrls = new Set(localUris.map(buildMediaUrl));
+  const referencedUrls = [...selectReferencedUrls(context.store.getState())];
+  const missingUrls = referencedUrls.filter((url) => !cachedUrls.has(url));
+  await prefetchImages(context, missingUrls, signal);
+}

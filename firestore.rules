@@ -11,6 +11,9 @@ service cloud.firestore {
       allow list: if isSignedInAs(resource.data.ownerId) && isOwner(request.auth.uid);
       allow create, update: if isOwner(uid)
         && isNewerVersion(uid)
+        // The first Business Setup wins: a second phone's would replace the account's settings.
+        && (resource == null
+          || request.resource.data.get('createdAt', null) == resource.data.get('createdAt', null))
         && isBusiness(request.resource.data);
 
       match /{table}/{rowId} {
@@ -127,7 +130,7 @@ service cloud.firestore {
           'hasVatOnDebits', 'activityType', 'contributionRates', 'contributionProfile',
           'declarationFrequency', 'startDate', 'quotePrefix', 'invoicePrefix', 'paymentTermsDays',
           'previousNumbers', 'timeZone', 'rcsCity', 'insurance', 'trainingNumber', 'iban', 'bic',
-          'defaultTemplateId', 'calendarImportUrl'
+          'defaultTemplateId', 'calendarImportUrl', 'vatDueDate'
         ])
         && row.ownerId == request.auth.uid
         && isName(row.legalName)
@@ -140,6 +143,7 @@ service cloud.firestore {
         && isOptionalText(row.get('email', null), 200)
         && isOptionalText(row.get('phone', null), 200)
         && row.vatExempt is bool
+        && isOptionalDate(row.get('vatDueDate', null))
         && isText(row.vatNumber, 200)
         && row.get('hasVatOnDebits', false) is bool
         && row.activityType in ['liberal', 'service', 'commercial']

@@ -12,6 +12,7 @@ import { clock } from "./clock.js";
 import { contactPicker } from "./contactPicker.js";
 import { fileSystem } from "./fileSystem.js";
 import { imagePicker } from "./imagePicker.js";
+import { keepAwake } from "./keepAwake.js";
 import { linking } from "./linking.js";
 import { liveActivity } from "./liveActivity.js";
 import { mailComposer } from "./mailComposer.js";
@@ -40,6 +41,7 @@ export function createDeviceServices() {
     fileSystem,
     haptics: { signalSuccess: () => notificationAsync(NotificationFeedbackType.Success) },
     imagePicker: trackService(imagePicker),
+    keepAwake,
     keyValueStorage: AsyncStorage,
     linking,
     liveActivity,

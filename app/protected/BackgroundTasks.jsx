@@ -1,4 +1,5 @@
 import { useCalendarImport } from "../../hooks/useCalendarImport.js";
+import { useImageCache } from "../../hooks/useImageCache.js";
 import { useNativeSurfaces } from "../../hooks/useNativeSurfaces.js";
 import { usePomodoroLifecycle } from "../../hooks/usePomodoroLifecycle.js";
 import { useReminderScheduler } from "../../hooks/useReminderScheduler.js";
@@ -7,6 +8,7 @@ import { useVatThresholdWatcher } from "../../hooks/useVatThresholdWatcher.js";
 /** Runs the effects that belong to no screen. It is mounted once the Business exists. */
 export default function BackgroundTasks() {
   useCalendarImport();
+  useImageCache();
   useNativeSurfaces();
   usePomodoroLifecycle();
   useReminderScheduler();

@@ -3,6 +3,7 @@ import { createFakeBiometrics } from "./biometrics.js";
 import { createFakeCalendarFetcher } from "./calendarFetcher.js";
 import { createFakeContactPicker } from "./contactPicker.js";
 import { createFakeImagePicker } from "./imagePicker.js";
+import { createFakeKeepAwake } from "./keepAwake.js";
 import { createFakeLinking } from "./linking.js";
 import { createFakeLiveActivity } from "./liveActivity.js";
 import { createFakeMailComposer } from "./mailComposer.js";
@@ -18,6 +19,7 @@ export function createFakeDeviceServices() {
     calendarFetcher: createFakeCalendarFetcher(),
     contactPicker: createFakeContactPicker(),
     imagePicker: createFakeImagePicker(),
+    keepAwake: createFakeKeepAwake(),
     linking: createFakeLinking(),
     liveActivity: createFakeLiveActivity(),
     mailComposer: createFakeMailComposer(),

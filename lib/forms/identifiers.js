@@ -4,9 +4,13 @@ import { validate as validateSiret } from "stdnum/lib/cjs/fr/siret.js";
 import { validate as validateFrenchVatNumber } from "stdnum/lib/cjs/fr/tva.js";
 import { object, string } from "yup";
 
+import { getCountryName } from "../i18n/countries.js";
 import { defineText, REQUIRED } from "./fields.js";
 
 const FOREIGN_VAT_NUMBER_PATTERN = /^[A-Z]{2}(?=.*\d)[A-Z0-9+*]{2,15}$/;
+
+// The prefixes of Greece and Northern Ireland are not ISO country codes.
+const SPECIAL_VAT_PREFIXES = ["EL", "XI"];
 
 function isCompanyId(value) {
   return validateSiren(value).isValid || validateSiret(value).isValid;
@@ -14,7 +18,10 @@ function isCompanyId(value) {
 
 function isVatNumber(value) {
   if (value.startsWith("FR")) return validateFrenchVatNumber(value).isValid;
-  return FOREIGN_VAT_NUMBER_PATTERN.test(value);
+  const prefix = value.slice(0, 2);
+  const isKnownPrefix =
+    SPECIAL_VAT_PREFIXES.includes(prefix) || Boolean(getCountryName(prefix, "en"));
+  return isKnownPrefix && FOREIGN_VAT_NUMBER_PATTERN.test(value);
 }
 
 /** Casts an identifier to upper case, without the separators that people type or paste. */

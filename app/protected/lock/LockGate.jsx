@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useLock } from "../../../hooks/useLock.js";
+import LockProvider from "../../../providers/LockProvider.jsx";
 import { useTheme } from "../../../providers/ThemeProvider.jsx";
 import LockScreen from "./lock.jsx";
 
@@ -18,7 +19,7 @@ export default function LockGate({ children }) {
         aria-hidden={isConcealed}
         style={[styles.fill, isConcealed && styles.concealed]}
       >
-        {hasBeenUnlocked && children}
+        {hasBeenUnlocked && <LockProvider isConcealed={isConcealed}>{children}</LockProvider>}
       </View>
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>

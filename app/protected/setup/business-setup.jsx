@@ -9,6 +9,7 @@ import Text from "../../../components/ui/Text.jsx";
 import TextField from "../../../components/ui/TextField.jsx";
 import { useForm } from "../../../hooks/useForm.js";
 import { useI18n } from "../../../hooks/useI18n.js";
+import { useSignOut } from "../../../hooks/useSignOut.js";
 import { createBusiness } from "../../../lib/business/commands.js";
 import { SETUP_DEFAULTS, setupSchema } from "../../../lib/business/schemas.js";
 import { getProposedRate } from "../../../lib/finance/contributionRates.js";
@@ -17,6 +18,7 @@ import { useAccount } from "../../../providers/AccountProvider.jsx";
 export default function BusinessSetupScreen() {
   const { t, formatNumberInput } = useI18n();
   const context = useAccount();
+  const signOut = useSignOut();
   const formatProposedRate = (activityType) => formatNumberInput(getProposedRate(activityType));
   const form = useForm({
     initialValues: {
@@ -47,7 +49,7 @@ export default function BusinessSetupScreen() {
           />
         </TaxFields>
         <NumberingFields form={form} />
-        <Button variant="link" label={t("auth.signOut")} onPress={context.services.auth.signOut} />
+        <Button variant="link" label={t("auth.signOut")} onPress={signOut} />
       </FormBody>
     </Screen>
   );

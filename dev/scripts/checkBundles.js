@@ -11,6 +11,7 @@ import { DEMO_LOGIN } from "../logins.js";
 import { runProgram } from "./processes.js";
 
 const MAX_BUNDLE_BYTES = 9_000_000;
+const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|tests|bench)\/|@firebase\/(analytics|performance)/;
 
 // React Native ships no Hermes compiler for Linux on Arm.
 const hasBytecode = !(process.platform === "linux" && process.arch === "arm64");
@@ -19,7 +20,7 @@ function checkBundle(platform, bundlePath) {
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, "utf8"));
   assert.ok(sources.includes("/app/App.jsx"), `${platform}: the source map lacks /app/App.jsx`);
   assert.deepEqual(
-    sources.filter((source) => /^\/(dev|tests|bench)\//.test(source)),
+    sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source)),
     [],
   );
 

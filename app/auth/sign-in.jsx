@@ -1,5 +1,6 @@
 import BrandHeader from "../../components/auth/BrandHeader.jsx";
 import EmailField from "../../components/auth/EmailField.jsx";
+import SessionNotice from "../../components/sync/SessionNotice.jsx";
 import Button from "../../components/ui/Button.jsx";
 import Card from "../../components/ui/Card.jsx";
 import FormBody from "../../components/ui/FormBody.jsx";
@@ -25,6 +26,7 @@ export default function SignInScreen({ navigation }) {
     <Screen>
       <FormBody>
         <BrandHeader />
+        <SessionNotice />
         <Card>
           <EmailField {...form.getField("email")} />
           <PasswordField

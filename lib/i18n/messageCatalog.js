@@ -26,6 +26,7 @@ import * as surfaces from "./messages/surfaces.js";
 import * as sync from "./messages/sync.js";
 import * as tasks from "./messages/tasks.js";
 import * as templates from "./messages/templates.js";
+import * as thresholds from "./messages/thresholds.js";
 
 /** Each module exports `fr` and `en`. Its name is the first segment of its message keys. */
 export const MESSAGES_BY_FEATURE = {
@@ -57,4 +58,5 @@ export const MESSAGES_BY_FEATURE = {
   sync,
   tasks,
   templates,
+  thresholds,
 };

@@ -1,115 +1,70 @@
-import { isCalendarDate } from "../../functions/domain/dates.js";
-import { isIssued } from "../../functions/domain/documentKind.js";
 import { assertRule } from "../../functions/domain/errors.js";
-import { negateCents, prorateCents, sumField } from "../../functions/domain/money.js";
-import { getContactName } from "../../functions/domain/parties.js";
-import { sumTotals } from "../../functions/domain/totals.js";
-import { isPayable, selectBalanceCents } from "../documents/summaries.js";
-import { OPERATION_LABELS } from "../export/document/labels.js";
+import { writeVatStatus } from "../finance/vatStatus.js";
+import { applyChanges } from "../store/table.js";
 import { runTransaction } from "../store/transaction.js";
+import { writeExternalReceipt, writePayment, writeRefund, writeReversal } from "./entries.js";
 import { isMonthClosed } from "./selectors.js";
 
-/** Rounds the running total, so that an invoice's entries add up to its total excluding VAT. */
-function calculateExclTaxCents(state, invoice, amountCents) {
-  const creditNotes = state.documents.findRows("creditedInvoiceId", invoice.id).filter(isIssued);
-  const netTotals = sumTotals([invoice, ...creditNotes]);
-  const { totalExclTaxCents, totalInclTaxCents } =
-    netTotals.totalInclTaxCents > 0 ? netTotals : invoice;
-  const entries = state.ledgerEntries.findRows("documentId", invoice.id);
-  const runningTotalCents = sumField(entries, "amountCents") + amountCents;
-  const runningExclTaxCents = prorateCents(runningTotalCents, totalExclTaxCents, totalInclTaxCents);
-  return runningExclTaxCents - sumField(entries, "amountExclTaxCents");
+// The ledger is in French, whatever the app's language.
+const CORRECTION_REASON = "Correction de saisie";
+
+/** Returns `transaction` with a `state` that includes the `entry` it has written, and its payment. */
+function includeEntry(transaction, entry) {
+  const tables = entry.paymentId ? ["ledgerEntries", "payments"] : ["ledgerEntries"];
+  const changes = tables.map((table) => ({ table, id: entry.id, row: entry }));
+  return { ...transaction, state: applyChanges(transaction.state, changes) };
 }
 
-/** Writes a ledger entry and, when it belongs to an invoice, the payment that shares its id. */
-export function writeLedgerEntry(transaction, fields) {
-  const { id, kind, documentId, amountCents, date, method } = fields;
-  const recordedAt = transaction.now;
-  const entry = { ...fields, paymentId: documentId ? id : null, recordedAt };
-  const payment = { id, kind, documentId, amountCents, date, method, recordedAt };
-  const paymentWrites = documentId ? [{ table: "payments", row: payment }] : [];
-  return transaction
-    .createTogether([...paymentWrites, { table: "ledgerEntries", row: entry }])
-    .pop();
+/** Writes the entry of `writeEntry` and any change of VAT status that it causes. Returns the entry. */
+function writeEntryAndVatStatus(transaction, writeEntry, input) {
+  const entry = writeEntry(transaction, input);
+  writeVatStatus(includeEntry(transaction, entry));
+  return entry;
 }
 
-function writeInvoiceEntry(transaction, invoice, { kind, amountCents, date, method }) {
-  const amountExclTaxCents = calculateExclTaxCents(transaction.state, invoice, amountCents);
-  const operationLabel = OPERATION_LABELS[invoice.operationType];
-  return writeLedgerEntry(transaction, {
-    id: transaction.createId(),
-    kind,
-    documentId: invoice.id,
-    contactId: invoice.contactId,
-    invoiceNumber: invoice.number,
-    clientName: getContactName(invoice.snapshot.client),
-    nature: invoice.isDeposit ? `${operationLabel} (acompte)` : operationLabel,
-    date,
-    method,
-    amountCents,
-    amountExclTaxCents,
-    vatCents: amountCents - amountExclTaxCents,
-  });
+function commitEntry(context, writeEntry, input) {
+  return runTransaction(context, (transaction) =>
+    writeEntryAndVatStatus(transaction, writeEntry, input),
+  );
 }
 
-/** Throws unless `amountCents` is positive and `date` is not in the future. */
-export function validateEntryInput(transaction, { amountCents, date }) {
-  assertRule(Number.isInteger(amountCents) && amountCents > 0, "amountNotPositive");
-  assertRule(isCalendarDate(date), "invalidDate");
-  assertRule(date <= transaction.getToday(), "dateInFuture");
+function getEntryWriter({ kind, documentId }) {
+  if (kind === "refund") return writeRefund;
+  return documentId ? writePayment : writeExternalReceipt;
 }
 
-function getPayableInvoice(state, documentId) {
-  const invoice = state.documents.get(documentId);
-  assertRule(invoice && isPayable(invoice), "invoiceNotIssued");
-  return invoice;
-}
-
-/** Records money received for an invoice. Returns the ledger entry. */
-export function recordPayment(context, { documentId, amountCents, date, method }) {
-  return runTransaction(context, (transaction) => {
-    const invoice = getPayableInvoice(transaction.state, documentId);
-    validateEntryInput(transaction, { amountCents, date });
-    const balanceCents = Math.max(0, selectBalanceCents(transaction.state, invoice));
-    assertRule(amountCents <= balanceCents, "paymentExceedsBalance", { amountCents, balanceCents });
-    return writeInvoiceEntry(transaction, invoice, { kind: "receipt", amountCents, date, method });
-  });
+/** Records `{ documentId, amountCents, date, method }`, money received for an invoice. */
+export function recordPayment(context, payment) {
+  return commitEntry(context, writePayment, payment);
 }
 
 /** Records the positive `amountCents` returned to the client, up to the amount overpaid. */
-export function recordRefund(context, { documentId, amountCents, date, method }) {
-  return runTransaction(context, (transaction) => {
-    const invoice = getPayableInvoice(transaction.state, documentId);
-    validateEntryInput(transaction, { amountCents, date });
-    const overpaidCents = Math.max(0, negateCents(selectBalanceCents(transaction.state, invoice)));
-    assertRule(amountCents <= overpaidCents, "refundExceedsOverpayment", { overpaidCents });
-    const refund = { kind: "refund", amountCents: negateCents(amountCents), date, method };
-    return writeInvoiceEntry(transaction, invoice, refund);
-  });
+export function recordRefund(context, refund) {
+  return commitEntry(context, writeRefund, refund);
 }
 
-/** The id derives from the original's, so two phones cannot both reverse an entry. */
-export function getReversalId(entryId) {
-  return `${entryId}-reversal`;
+/** Records the values of `externalReceiptSchema`: an entry without a payment or a document. */
+export function recordExternalReceipt(context, receipt) {
+  return commitEntry(context, writeExternalReceipt, receipt);
 }
 
 /** Cancels the ledger entry `entryId` on its own date. A closed month requires a `reason`. */
-export function reverseEntry(context, { entryId, reason = "" }) {
+export function reverseEntry(context, { entryId, reason }) {
+  return commitEntry(context, writeReversal, { entryId, reason });
+}
+
+/** Reverses `entryId`, an entry of the open month, and enters it again with `fields` changed. */
+export function correctEntry(context, { entryId, ...fields }) {
   return runTransaction(context, (transaction) => {
-    const { ledgerEntries } = transaction.state;
-    const entry = ledgerEntries.get(entryId);
-    const id = getReversalId(entryId);
-    assertRule(entry && entry.kind !== "reversal" && !ledgerEntries.get(id), "entryNotReversible");
-    assertRule(reason || !isMonthClosed(entry.date, transaction.getToday()), "reasonRequired");
-    return writeLedgerEntry(transaction, {
-      ...entry,
-      id,
-      kind: "reversal",
-      reversedEntryId: entryId,
-      reason,
-      amountCents: negateCents(entry.amountCents),
-      amountExclTaxCents: negateCents(entry.amountExclTaxCents),
-      vatCents: negateCents(entry.vatCents),
-    });
+    const entry = transaction.state.ledgerEntries.get(entryId);
+    assertRule(entry, "entryNotReversible");
+    assertRule(!isMonthClosed(entry.date, transaction.getToday()), "entryLocked");
+    const reversal = writeReversal(transaction, { entryId, reason: CORRECTION_REASON });
+    const input = { ...entry, amountCents: Math.abs(entry.amountCents), ...fields };
+    return writeEntryAndVatStatus(
+      includeEntry(transaction, reversal),
+      getEntryWriter(entry),
+      input,
+    );
   });
 }

@@ -19,3 +19,13 @@ export function selectInvoicePayments(state, invoiceId) {
 export function isMonthClosed(date, today) {
   return getMonth(date) < getMonth(today);
 }
+
+/** The id derives from the original's, so two phones cannot both reverse an entry. */
+export function getReversalId(entryId) {
+  return `${entryId}-reversal`;
+}
+
+/** Returns the ledger entry that reverses `entryId`, or undefined. */
+export function selectReversal(state, entryId) {
+  return state.ledgerEntries.get(getReversalId(entryId));
+}

@@ -1,4 +1,162 @@
-// SKELETON
-export const fr = {};
+export const fr = {
+  title: "Déclarations Urssaf",
+  hint: "Montant à déclarer et échéances",
+  turnover: "Chiffre d’affaires à déclarer",
+  contributions: "Cotisations (estimation)",
+  deadline: "Date limite",
+  declaredDate: "Déclaré le",
+  statuses: {
+    open: "En cours",
+    due: "À déclarer",
+    late: "En retard",
+    declared: "Déclaré",
+    changed: "À corriger",
+    untracked: "Avant Alidade",
+  },
+  difference:
+    "Vous avez déclaré {{declaredCents, amount}}. Écart : {{difference}}. Corrigez la déclaration sur le site de l’Urssaf.",
+  showEntries: "Voir les recettes",
+  mark: "Marquer déclaré",
+  markAmended: "Marquer corrigé",
+  unmark: "Marquer non déclaré",
+  formHint:
+    "À saisir sur autoentrepreneur.urssaf.fr en euros entiers, même à zéro. Alidade ne transmet rien à l’Urssaf.",
+  next: "{{period}} : {{declarableCents, amount}}",
+  nextDeadline: "À déclarer au plus tard le {{deadline, date}}",
+  lateCount_one: "{{count}} déclaration en retard",
+  lateCount_other: "{{count}} déclarations en retard",
+  changedCount_one: "{{count}} déclaration à corriger",
+  changedCount_other: "{{count}} déclarations à corriger",
+  notMicro: {
+    title: "Pas de chiffre d’affaires à déclarer",
+    message:
+      "Cette déclaration ne concerne que les micro-entreprises. Vos cotisations dépendent de votre rémunération ou de votre bénéfice : Alidade les estime avec le taux que vous saisissez.",
+  },
+  regime: {
+    title: "Début d’activité et régime",
+    startDate: "Début d’activité",
+    startDateHint:
+      "La première année, elle proratise les seuils et reporte la première déclaration.",
+    started: "Début le {{startDate, date}}",
+    noStartDate: "Date de début non renseignée",
+    frequency: "Déclaration Urssaf",
+    frequencies: { monthly: "Mensuelle", quarterly: "Trimestrielle", none: "Hors régime micro" },
+  },
+  rates: {
+    title: "Taux de cotisations",
+    introduction:
+      "Chaque taux s’applique au chiffre d’affaires HT à partir de son mois. Les estimations des mois précédents ne changent pas.",
+    from: "Dès {{startMonth, month}}",
+    current: "En vigueur",
+    scheduled: "Programmé",
+    remove: "Supprimer le taux de {{rate, percentage}}",
+    removeMessage: "Les mois concernés seront estimés avec le taux voisin.",
+    enter: "Saisir un taux",
+    rate: "Taux",
+    startMonth: "À partir de",
+    saved: "Taux enregistré.",
+    calculate: "Calculer mon taux",
+    validFrom: "Taux Urssaf en vigueur depuis le {{date, date}}, en France métropolitaine.",
+    acreEnd: "Après l’Acre, dès {{startMonth, month}}",
+    apply: "Appliquer {{rate, percentage}}",
+    options: {
+      isCipav: { label: "Cipav", hint: "Ingénieurs-conseils, géomètres, architectes…" },
+      isCraft: { label: "Activité artisanale", hint: "Change la contribution à la formation." },
+      hasAcre: { label: "Acre", hint: "Taux réduit en début d’activité." },
+      hasTrainingLevy: {
+        label: "Contribution à la formation",
+        hint: "Prélevée avec les cotisations.",
+      },
+      hasIncomeTaxOption: {
+        label: "Versement libératoire",
+        hint: "Impôt sur le revenu payé à l’Urssaf.",
+      },
+    },
+  },
+  errors: {
+    periodNotEnded: "Cette période n’est pas terminée.",
+    acreNeedsStartDate: "Indiquez cette date : elle fixe le taux et la fin de l’Acre.",
+    contributionRateRequired: "Gardez au moins un taux.",
+    tooManyContributionRates: "{{max}} taux au maximum. Supprimez les plus anciens.",
+  },
+};
 
-export const en = {};
+export const en = {
+  title: "URSSAF declarations",
+  hint: "Amount to declare and deadlines",
+  turnover: "Turnover to declare",
+  contributions: "Contributions (estimate)",
+  deadline: "Deadline",
+  declaredDate: "Declared on",
+  statuses: {
+    open: "In progress",
+    due: "To declare",
+    late: "Late",
+    declared: "Declared",
+    changed: "To amend",
+    untracked: "Before Alidade",
+  },
+  difference:
+    "You declared {{declaredCents, amount}}. Difference: {{difference}}. Amend the declaration on URSSAF’s website.",
+  showEntries: "See receipts",
+  mark: "Mark declared",
+  markAmended: "Mark amended",
+  unmark: "Mark not declared",
+  formHint:
+    "Enter it on autoentrepreneur.urssaf.fr in whole euros, even when it is zero. Alidade sends nothing to URSSAF.",
+  next: "{{period}}: {{declarableCents, amount}}",
+  nextDeadline: "Declare by {{deadline, date}}",
+  lateCount_one: "{{count}} late declaration",
+  lateCount_other: "{{count}} late declarations",
+  changedCount_one: "{{count}} declaration to amend",
+  changedCount_other: "{{count}} declarations to amend",
+  notMicro: {
+    title: "No turnover to declare",
+    message:
+      "Only micro-enterprises file this declaration. Your contributions depend on your pay or your profit: Alidade estimates them with the rate that you enter.",
+  },
+  regime: {
+    title: "Start date and regime",
+    startDate: "Business start date",
+    startDateHint:
+      "In the first year, it prorates the thresholds and defers the first declaration.",
+    started: "Started on {{startDate, date}}",
+    noStartDate: "No start date given",
+    frequency: "URSSAF declaration",
+    frequencies: { monthly: "Monthly", quarterly: "Quarterly", none: "Not a micro-enterprise" },
+  },
+  rates: {
+    title: "Contribution rate",
+    introduction:
+      "Each rate applies to turnover excluding VAT from its start month. The estimates of earlier months do not change.",
+    from: "From {{startMonth, month}}",
+    current: "In force",
+    scheduled: "Scheduled",
+    remove: "Delete the rate of {{rate, percentage}}",
+    removeMessage: "Its months will be estimated with the adjacent rate.",
+    enter: "Enter a rate",
+    rate: "Rate",
+    startMonth: "From",
+    saved: "Rate saved.",
+    calculate: "Work out my rate",
+    validFrom: "URSSAF rates in force since {{date, date}}, in mainland France.",
+    acreEnd: "After ACRE, from {{startMonth, month}}",
+    apply: "Apply {{rate, percentage}}",
+    options: {
+      isCipav: { label: "Cipav", hint: "Consulting engineers, surveyors, architects…" },
+      isCraft: { label: "Craft activity", hint: "Changes the training levy." },
+      hasAcre: { label: "ACRE", hint: "Reduced rate for a new business." },
+      hasTrainingLevy: { label: "Training levy (CFP)", hint: "Collected with the contributions." },
+      hasIncomeTaxOption: {
+        label: "Optional income tax",
+        hint: "Versement libératoire, paid to URSSAF.",
+      },
+    },
+  },
+  errors: {
+    periodNotEnded: "This period has not ended.",
+    acreNeedsStartDate: "Give this date: it sets the rate and the end of ACRE.",
+    contributionRateRequired: "Keep at least one rate.",
+    tooManyContributionRates: "At most {{max}} rates. Delete the oldest.",
+  },
+};

@@ -1,0 +1,99 @@
+export const fr = {
+  title: "Seuils",
+  usage: "{{turnoverCents, amount}} sur {{limitCents, amount}}",
+  levels: { warning: "Proche", exceeded: "Dépassé" },
+  gauges: {
+    vatBase: { label: "TVA, seuil de base", hint: "Au-delà, TVA au 1er janvier suivant." },
+    vatUpper: { label: "TVA, seuil majoré", hint: "Au-delà, TVA le jour même." },
+    microCeiling: {
+      label: "Plafond micro-entreprise",
+      hint: "Dépassé deux ans de suite, le régime prend fin.",
+    },
+  },
+  validFrom: "Chiffre d’affaires HT encaissé. Seuils en vigueur depuis le {{date, date}}.",
+  prorated_one: "Première année : seuils proratisés sur {{count}} jour.",
+  prorated_other: "Première année : seuils proratisés sur {{count}} jours.",
+  alertTitle: "Attention à vos seuils",
+  alerts: {
+    vatApproaching:
+      "Vous approchez du seuil de TVA : {{turnoverCents, amount}} encaissés sur {{limitCents, amount}}.",
+    vatNextYear:
+      "Seuil de {{limitCents, amount}} dépassé : vous facturerez la TVA au 1er janvier {{year}}, ou dès que vous dépasserez {{upperCents, amount}}.",
+    vatDue:
+      "Seuil dépassé : la TVA est due depuis le {{date, date}}. Vos nouveaux devis et factures l’incluent.",
+    vatNotCharged:
+      "D’après votre livre des recettes, la TVA est due depuis le {{date, date}}, mais vos documents sont encore en franchise.",
+    vatNotDue:
+      "Vos recettes ne dépassent plus les seuils de TVA : vous pouvez revenir à la franchise. La TVA déjà facturée reste due, sauf avoir.",
+    ceilingApproaching:
+      "Vous approchez du plafond de la micro-entreprise : {{turnoverCents, amount}} sur {{limitCents, amount}}.",
+    ceilingExceeded:
+      "Plafond de {{limitCents, amount}} dépassé. S’il l’est encore l’an prochain, vous quitterez le régime micro.",
+    microRegimeEnd:
+      "Plafond dépassé deux ans de suite : fin du régime micro au 31 décembre {{year}}. Contactez votre service des impôts.",
+  },
+  show: "Voir les seuils",
+  dismiss: "J’ai compris",
+  later: "Plus tard",
+  chargeVat: "Facturer la TVA",
+  keepVat: "Garder la TVA",
+  restoreExemption: "Revenir à la franchise",
+  vatNumber: {
+    action: "Saisir mon numéro de TVA",
+    request:
+      "Demandez ce numéro à votre service des impôts des entreprises, par la messagerie de votre espace professionnel sur impots.gouv.fr. Il est obligatoire sur une facture avec TVA.",
+    reissue:
+      "Si vous avez émis des factures sans TVA depuis le {{date, date}}, annulez-les et réémettez-les avec TVA.",
+    saved: "Numéro de TVA enregistré.",
+  },
+};
+
+export const en = {
+  title: "Thresholds",
+  usage: "{{turnoverCents, amount}} of {{limitCents, amount}}",
+  levels: { warning: "Approaching", exceeded: "Exceeded" },
+  gauges: {
+    vatBase: { label: "VAT, base threshold", hint: "Above it, VAT from next 1 January." },
+    vatUpper: { label: "VAT, upper threshold", hint: "Above it, VAT from that day." },
+    microCeiling: {
+      label: "Micro-enterprise ceiling",
+      hint: "The regime ends after two years running above it.",
+    },
+  },
+  validFrom: "Turnover collected, excluding VAT. Thresholds in force since {{date, date}}.",
+  prorated_one: "First year: thresholds prorated to {{count}} day.",
+  prorated_other: "First year: thresholds prorated to {{count}} days.",
+  alertTitle: "Check your thresholds",
+  alerts: {
+    vatApproaching:
+      "You are nearing the VAT threshold: {{turnoverCents, amount}} collected out of {{limitCents, amount}}.",
+    vatNextYear:
+      "You passed the {{limitCents, amount}} threshold: you will charge VAT from 1 January {{year}}, or as soon as you pass {{upperCents, amount}}.",
+    vatDue:
+      "Threshold exceeded: VAT is due from {{date, date}}. Your new quotes and invoices include it.",
+    vatNotCharged:
+      "According to your ledger, VAT is due from {{date, date}}, but your documents are still exempt.",
+    vatNotDue:
+      "Your receipts no longer exceed the VAT thresholds: you can return to the exemption. VAT already invoiced remains due unless credited.",
+    ceilingApproaching:
+      "You are nearing the micro-enterprise ceiling: {{turnoverCents, amount}} out of {{limitCents, amount}}.",
+    ceilingExceeded:
+      "You passed the {{limitCents, amount}} ceiling. If you pass it again next year, you will leave the micro regime.",
+    microRegimeEnd:
+      "Ceiling exceeded two years running: the last day of the micro regime is 31 December {{year}}. Contact your tax office.",
+  },
+  show: "See thresholds",
+  dismiss: "Got it",
+  later: "Later",
+  chargeVat: "Charge VAT",
+  keepVat: "Keep VAT",
+  restoreExemption: "Return to the exemption",
+  vatNumber: {
+    action: "Enter my VAT number",
+    request:
+      "Request this number from your business tax office (SIE), through the messages of your professional account on impots.gouv.fr. An invoice with VAT must show it.",
+    reissue:
+      "If you have issued invoices without VAT since {{date, date}}, cancel them and reissue them with VAT.",
+    saved: "VAT number saved.",
+  },
+};

@@ -1,0 +1,124 @@
+import { isCalendarDate } from "../../functions/domain/dates.js";
+import { isIssued } from "../../functions/domain/documentKind.js";
+import { assertRule } from "../../functions/domain/errors.js";
+import { negateCents, prorateCents, sumField } from "../../functions/domain/money.js";
+import { getContactName } from "../../functions/domain/parties.js";
+import { sumTotals } from "../../functions/domain/totals.js";
+import { isPayable, selectBalanceCents } from "../documents/summaries.js";
+import { OPERATION_LABELS } from "../export/document/labels.js";
+import { getReversalId, isMonthClosed, selectReversal } from "./selectors.js";
+
+// Each exported function validates and writes one ledger entry in `transaction`, and returns it.
+
+/** Rounds the running total, so that an invoice's entries add up to its total excluding VAT. */
+function calculateExclTaxCents(state, invoice, amountCents) {
+  const creditNotes = state.documents.findRows("creditedInvoiceId", invoice.id).filter(isIssued);
+  const netTotals = sumTotals([invoice, ...creditNotes]);
+  const { totalExclTaxCents, totalInclTaxCents } =
+    netTotals.totalInclTaxCents > 0 ? netTotals : invoice;
+  const entries = state.ledgerEntries.findRows("documentId", invoice.id);
+  const runningTotalCents = sumField(entries, "amountCents") + amountCents;
+  const runningExclTaxCents = prorateCents(runningTotalCents, totalExclTaxCents, totalInclTaxCents);
+  return runningExclTaxCents - sumField(entries, "amountExclTaxCents");
+}
+
+/** Writes a ledger entry and, when it belongs to an invoice, the payment that shares its id. */
+function writeLedgerEntry(transaction, fields) {
+  const { id, kind, documentId, amountCents, date, method } = fields;
+  const recordedAt = transaction.now;
+  const entry = { ...fields, paymentId: documentId ? id : null, recordedAt };
+  const payment = { id, kind, documentId, amountCents, date, method, recordedAt };
+  const paymentWrites = documentId ? [{ table: "payments", row: payment }] : [];
+  return transaction
+    .createTogether([...paymentWrites, { table: "ledgerEntries", row: entry }])
+    .pop();
+}
+
+function writeInvoiceEntry(transaction, invoice, { kind, amountCents, date, method }) {
+  const amountExclTaxCents = calculateExclTaxCents(transaction.state, invoice, amountCents);
+  const operationLabel = OPERATION_LABELS[invoice.operationType];
+  return writeLedgerEntry(transaction, {
+    id: transaction.createId(),
+    kind,
+    documentId: invoice.id,
+    contactId: invoice.contactId,
+    invoiceNumber: invoice.number,
+    clientName: getContactName(invoice.snapshot.client),
+    nature: invoice.isDeposit ? `${operationLabel} (acompte)` : operationLabel,
+    date,
+    method,
+    amountCents,
+    amountExclTaxCents,
+    vatCents: amountCents - amountExclTaxCents,
+  });
+}
+
+/** Throws unless `amountCents` is positive and `date` is not in the future. */
+function validateEntryInput(transaction, { amountCents, date }) {
+  assertRule(Number.isInteger(amountCents) && amountCents > 0, "amountNotPositive");
+  assertRule(isCalendarDate(date), "invalidDate");
+  assertRule(date <= transaction.getToday(), "dateInFuture");
+}
+
+function getPayableInvoice(state, documentId) {
+  const invoice = state.documents.get(documentId);
+  assertRule(invoice && isPayable(invoice), "invoiceNotIssued");
+  return invoice;
+}
+
+export function writePayment(transaction, { documentId, amountCents, date, method }) {
+  const invoice = getPayableInvoice(transaction.state, documentId);
+  validateEntryInput(transaction, { amountCents, date });
+  const balanceCents = Math.max(0, selectBalanceCents(transaction.state, invoice));
+  assertRule(amountCents <= balanceCents, "paymentExceedsBalance", { amountCents, balanceCents });
+  return writeInvoiceEntry(transaction, invoice, { kind: "receipt", amountCents, date, method });
+}
+
+export function writeRefund(transaction, { documentId, amountCents, date, method }) {
+  const invoice = getPayableInvoice(transaction.state, documentId);
+  validateEntryInput(transaction, { amountCents, date });
+  const overpaidCents = Math.max(0, negateCents(selectBalanceCents(transaction.state, invoice)));
+  assertRule(amountCents <= overpaidCents, "refundExceedsOverpayment", { overpaidCents });
+  const refund = { kind: "refund", amountCents: negateCents(amountCents), date, method };
+  return writeInvoiceEntry(transaction, invoice, refund);
+}
+
+export function writeExternalReceipt(transaction, receipt) {
+  const { clientName, invoiceNumber, nature, amountCents, date, method } = receipt;
+  const vatCents = receipt.vatCents ?? 0;
+  validateEntryInput(transaction, receipt);
+  assertRule(clientName && invoiceNumber && nature, "required");
+  assertRule(vatCents >= 0 && vatCents < amountCents, "vatExceedsAmount");
+  return writeLedgerEntry(transaction, {
+    id: transaction.createId(),
+    kind: "receipt",
+    documentId: null,
+    contactId: null,
+    invoiceNumber,
+    clientName,
+    nature,
+    date,
+    method,
+    amountCents,
+    amountExclTaxCents: amountCents - vatCents,
+    vatCents,
+  });
+}
+
+export function writeReversal(transaction, { entryId, reason = "" }) {
+  const { state } = transaction;
+  const entry = state.ledgerEntries.get(entryId);
+  const isReversible = entry && entry.kind !== "reversal" && !selectReversal(state, entryId);
+  assertRule(isReversible, "entryNotReversible");
+  assertRule(reason.trim() || !isMonthClosed(entry.date, transaction.getToday()), "reasonRequired");
+  return writeLedgerEntry(transaction, {
+    ...entry,
+    id: getReversalId(entryId),
+    kind: "reversal",
+    reversedEntryId: entryId,
+    reason,
+    amountCents: negateCents(entry.amountCents),
+    amountExclTaxCents: negateCents(entry.amountExclTaxCents),
+    vatCents: negateCents(entry.vatCents),
+  });
+}

@@ -1,0 +1,139 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { updateBusiness } from "../../../lib/business/commands.js";
+import { selectBusiness } from "../../../lib/business/selectors.js";
+import { selectAlerts } from "../../../lib/finance/alerts.js";
+import { refreshVatStatus, saveRegime } from "../../../lib/finance/commands.js";
+import { correctEntry, reverseEntry } from "../../../lib/payments/commands.js";
+import {
+  createTestAccount,
+  openSecondPhone,
+  synchronizeAll,
+  VAT_BUSINESS,
+} from "../../support/accounts.js";
+import { buildLine, createSentInvoice, payInvoice } from "../../support/billing.js";
+import { addReceipt, createAccountOn, runSelector, setToday } from "../../support/finance.js";
+
+const EXEMPT = { vatExempt: true, vatDueDate: null };
+
+function getVatStatus(context) {
+  const { vatExempt, vatDueDate = null } = runSelector(context, selectBusiness);
+  return { vatExempt, vatDueDate };
+}
+
+/** Returns an exempt account whose one `entry` of 45,000.00 has just crossed the upper threshold. */
+async function crossUpperThreshold(business = { vatNumber: "FR44732829320" }) {
+  const context = await createTestAccount({ business });
+  return { context, entry: await addReceipt(context, 4500000) };
+}
+
+test("makes VAT due on the day of the payment that crosses the upper threshold", async () => {
+  const context = await createAccountOn("2027-10-20");
+  await addReceipt(context, 4100000, { date: "2027-05-03" });
+
+  await payInvoice(context, await createSentInvoice(context), 25001, { date: "2027-10-18" });
+
+  assert.deepEqual(getVatStatus(context), { vatExempt: false, vatDueDate: "2027-10-18" });
+});
+
+test("issues the next invoice with VAT, through the server's check", async () => {
+  const { context } = await crossUpperThreshold();
+
+  const invoice = await createSentInvoice(context, { lines: [buildLine(100000, { vatRate: 0 })] });
+
+  assert.deepEqual([invoice.number, invoice.vatCents], ["F-2027-0001", 20000]);
+});
+
+test("asks for the VAT number before the first invoice with VAT", async () => {
+  const { context } = await crossUpperThreshold({});
+
+  await assert.rejects(createSentInvoice(context), {
+    code: "missingDetails",
+    values: { paths: ["business.vatNumber"] },
+  });
+});
+
+test("makes VAT due on 1 January after a year above the base threshold", async () => {
+  const context = await createTestAccount();
+  await addReceipt(context, 3750001);
+  assert.deepEqual(getVatStatus(context), EXEMPT);
+  setToday(context, "2028-01-01");
+
+  await refreshVatStatus(context);
+
+  assert.deepEqual(getVatStatus(context), { vatExempt: false, vatDueDate: "2028-01-01" });
+});
+
+test("restores the exemption when the crossing entry is reversed", async () => {
+  const { context, entry } = await crossUpperThreshold();
+
+  await reverseEntry(context, { entryId: entry.id });
+
+  assert.deepEqual(getVatStatus(context), EXEMPT);
+});
+
+test("restores the exemption when the crossing entry is corrected", async () => {
+  const { context, entry } = await crossUpperThreshold();
+
+  await correctEntry(context, { entryId: entry.id, amountCents: 450000 });
+
+  assert.deepEqual(getVatStatus(context), EXEMPT);
+});
+
+test("restores the exemption when another phone reverses the entry", async () => {
+  const { context, entry } = await crossUpperThreshold();
+  await synchronizeAll(context);
+  const secondPhone = await openSecondPhone(context);
+
+  await reverseEntry(secondPhone, { entryId: entry.id });
+  await synchronizeAll(secondPhone, context);
+
+  assert.deepEqual(getVatStatus(context), EXEMPT);
+});
+
+test("restores the exemption when a mistaken start date is fixed", async () => {
+  const context = await createAccountOn("2027-12-10", { startDate: "2027-12-01" });
+  await addReceipt(context, 500000);
+  assert.equal(getVatStatus(context).vatExempt, false);
+
+  await saveRegime(context, { startDate: "2021-12-01" });
+
+  assert.deepEqual(getVatStatus(context), EXEMPT);
+});
+
+test("leaves the return to the exemption to the user once an invoice has charged VAT", async () => {
+  const { context, entry } = await crossUpperThreshold();
+  await createSentInvoice(context);
+
+  await reverseEntry(context, { entryId: entry.id });
+
+  assert.equal(getVatStatus(context).vatExempt, false);
+  assert.equal(runSelector(context, selectAlerts, "2027-01-08")[0].kind, "vatNotDue");
+});
+
+test("never exempts a business that chose to charge VAT", async () => {
+  const { context, entry } = await crossUpperThreshold(VAT_BUSINESS);
+
+  await reverseEntry(context, { entryId: entry.id });
+
+  assert.equal(getVatStatus(context).vatExempt, false);
+});
+
+test("keeps the exemption that the user turned back on", async () => {
+  const { context } = await crossUpperThreshold();
+  await updateBusiness(context, { vatExempt: true });
+
+  await addReceipt(context, 10000);
+
+  assert.equal(getVatStatus(context).vatExempt, true);
+});
+
+test("does not write the Business for a payment below the thresholds", async () => {
+  const context = await createTestAccount();
+  const business = runSelector(context, selectBusiness);
+
+  await addReceipt(context, 10000);
+
+  assert.equal(runSelector(context, selectBusiness), business);
+});

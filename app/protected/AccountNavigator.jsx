@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import { useLinkNavigation } from "../../hooks/useLinkNavigation.js";
 import { useStore } from "../../hooks/useStore.js";
 import { selectAccountStage } from "../../lib/account/selectors.js";
 import NavigationRoot from "../NavigationRoot.jsx";
@@ -11,10 +12,26 @@ import TabNavigator from "./TabNavigator.jsx";
 
 const Stack = createNativeStackNavigator();
 
+/** A component of its own, so that its state changes do not render the tabs again. */
+function LinkHandler() {
+  useLinkNavigation();
+  return null;
+}
+
+/** The root of the stack. Links wait for it, and so for the first sync and Business Setup. */
+function TabsScreen() {
+  return (
+    <>
+      <TabNavigator />
+      <LinkHandler />
+    </>
+  );
+}
+
 const SCREENS_BY_STAGE = {
   firstSync: { FirstSync: FirstSyncScreen },
   setup: { BusinessSetup: BusinessSetupScreen },
-  ready: { Tabs: TabNavigator, ...STACK_SCREENS },
+  ready: { Tabs: TabsScreen, ...STACK_SCREENS },
 };
 
 export default function AccountNavigator() {

@@ -21,6 +21,7 @@ const LINKS = [
   { path: "quotes/new", routeName: "Document", actionParams: { type: "quote" } },
   { path: "document", routeName: "Document", row: { table: "documents", param: "documentId" } },
   { path: "contact", routeName: "Contact", row: { table: "contacts", param: "contactId" } },
+  { path: "mission", routeName: "Mission", row: { table: "missions", param: "missionId" } },
   {
     path: "event",
     routeName: "Event",

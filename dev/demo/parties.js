@@ -1,3 +1,4 @@
+import { getYear } from "../../functions/domain/dates.js";
 import { EMPTY_CONTACT } from "../../lib/contacts/schemas.js";
 import { normalizeText } from "../../lib/search.js";
 
@@ -83,10 +84,12 @@ export function addBusiness({ addRow, uid, startDate }) {
     vatNumber: "",
     activityType: "liberal",
     contributionRates: [{ startMonth: startDate.slice(0, 7), rate: 25.6 }],
+    declarationFrequency: "monthly",
+    startDate: `${getYear(startDate) - 2}-09-01`,
     quotePrefix: "D",
     invoicePrefix: "F",
     paymentTermsDays: 30,
-    previousNumbers: { year: Number(startDate.slice(0, 4)), quote: 0, invoice: 0 },
+    previousNumbers: { year: getYear(startDate), quote: 0, invoice: 0 },
     timeZone: "Europe/Paris",
   });
 }

@@ -1,39 +1,89 @@
-import EmptyState from "../../../components/ui/EmptyState.jsx";
-import ItemList from "../../../components/ui/ItemList.jsx";
-import ListRow from "../../../components/ui/ListRow.jsx";
-import Screen from "../../../components/ui/Screen.jsx";
-import StackHeader from "../../../components/ui/StackHeader.jsx";
-import Text from "../../../components/ui/Text.jsx";
-import { useI18n } from "../../../hooks/useI18n.js";
-import { useStore } from "../../../hooks/useStore.js";
-import { sortDescending } from "../../../lib/collections.js";
-import { selectMonthEntries } from "../../../lib/finance/selectors.js";
+import { useState } from "react";
 
+import EntrySheet from "../../../components/finance/EntrySheet.jsx";
+import ExternalReceiptSheet from "../../../components/finance/ExternalReceiptSheet.jsx";
+import LedgerExportSheet from "../../../components/finance/LedgerExportSheet.jsx";
+import LedgerList from "../../../components/finance/LedgerList.jsx";
+import PeriodStepper from "../../../components/finance/PeriodStepper.jsx";
+import Badge from "../../../components/ui/Badge.jsx";
+import Button from "../../../components/ui/Button.jsx";
+import FloatingButton from "../../../components/ui/FloatingButton.jsx";
+import IconButton from "../../../components/ui/IconButton.jsx";
+import Row from "../../../components/ui/Row.jsx";
+import Screen from "../../../components/ui/Screen.jsx";
+import Segments from "../../../components/ui/Segments.jsx";
+import StackHeader from "../../../components/ui/StackHeader.jsx";
+import { useI18n } from "../../../hooks/useI18n.js";
+import { useToday } from "../../../hooks/useToday.js";
+import {
+  convertPeriod,
+  getPeriod,
+  getPeriodType,
+  PERIOD_TYPES,
+} from "../../../lib/finance/periods.js";
+
+/** The route's `period` is a month, a quarter or a year. `clientKey` narrows it to one client. */
 export default function LedgerScreen({ navigation, route }) {
-  const { t, formatAmount, formatDate } = useI18n();
-  const entries = useStore(selectMonthEntries, route.params.period);
+  const { t, buildOptions } = useI18n();
+  const today = useToday();
+  const { period = getPeriod(today, "year"), clientKey, clientName } = route.params ?? {};
+  const [selectedEntryId, setSelectedEntryId] = useState(null);
+  const [isAdding, setIsAdding] = useState(false);
+  const [isExporting, setIsExporting] = useState(false);
+  const setPeriod = (value) => navigation.setParams({ period: value });
+
+  function handleOpenInvoice(documentId) {
+    setSelectedEntryId(null);
+    navigation.push("Document", { documentId });
+  }
+
   return (
     <Screen>
-      <StackHeader title={t("finance.ledger")} />
-      <ItemList
-        isGrouped
-        items={sortDescending(entries, (entry) => entry.date)}
-        renderItem={(entry) => (
-          <ListRow
-            title={entry.clientName}
-            subtitle={`${entry.invoiceNumber} · ${formatDate(entry.date)}`}
-            trailing={<Text variant="amount">{formatAmount(entry.amountCents)}</Text>}
-            onPress={() => navigation.push("Document", { documentId: entry.documentId })}
-          />
-        )}
-        emptyState={
-          <EmptyState
-            icon="book-open"
-            title={t("finance.emptyTitle")}
-            message={t("finance.emptyMessage")}
+      <StackHeader
+        title={t("finance.ledger")}
+        action={
+          <IconButton
+            icon="share"
+            label={t("finance.export.title")}
+            onPress={() => setIsExporting(true)}
           />
         }
+      >
+        <Segments
+          options={buildOptions("finance.periodTypes", PERIOD_TYPES)}
+          value={getPeriodType(period)}
+          onChange={(type) => setPeriod(convertPeriod(period, type, today))}
+        />
+        <PeriodStepper value={period} maxDate={today} onChange={setPeriod} />
+        {Boolean(clientKey) && (
+          <Row isSpread>
+            <Badge tone="accent" icon="filter" label={t("finance.clientFilter", { clientName })} />
+            <Button
+              variant="link"
+              label={t("common.showAll")}
+              onPress={() => navigation.setParams({ clientKey: undefined })}
+            />
+          </Row>
+        )}
+      </StackHeader>
+      <LedgerList
+        key={period}
+        period={period}
+        clientKey={clientKey}
+        today={today}
+        onSelectEntry={setSelectedEntryId}
       />
+      {selectedEntryId && (
+        <EntrySheet
+          entryId={selectedEntryId}
+          today={today}
+          onOpenInvoice={handleOpenInvoice}
+          onClose={() => setSelectedEntryId(null)}
+        />
+      )}
+      {isAdding && <ExternalReceiptSheet onClose={() => setIsAdding(false)} />}
+      {isExporting && <LedgerExportSheet period={period} onClose={() => setIsExporting(false)} />}
+      <FloatingButton label={t("finance.receipt.add")} onPress={() => setIsAdding(true)} />
     </Screen>
   );
 }

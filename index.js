@@ -1,4 +1,5 @@
 import { registerRootComponent } from "expo";
+import memoizeOne from "memoize-one";
 import { createElement } from "react";
 
 import App from "./app/App.jsx";
@@ -11,11 +12,14 @@ import {
 } from "./services/firebase/firebaseServices.js";
 import { createMediaStore } from "./services/mediaStore.js";
 
-const clients = createFirebaseClients({
-  config: readFirebaseConfig(),
-  persistence: createAuthPersistence(),
+// Android also evaluates this file to redraw the widget, which must not start Firebase.
+const getServices = memoizeOne(() => {
+  const clients = createFirebaseClients({
+    config: readFirebaseConfig(),
+    persistence: createAuthPersistence(),
+  });
+  const baseServices = { ...createDeviceServices(), ...createFirebaseServices(clients) };
+  return { ...baseServices, mediaStore: createMediaStore(baseServices) };
 });
-const baseServices = { ...createDeviceServices(), ...createFirebaseServices(clients) };
-const services = { ...baseServices, mediaStore: createMediaStore(baseServices) };
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(App, { services: getServices() }));

@@ -12,16 +12,15 @@ import { createFakeMediaStore } from "./fakes/mediaStore.js";
 const { createDeviceServices, createAuthPersistence } =
   Platform.OS === "web" ? require("./browser/browserServices.js") : require("./phoneServices.js");
 
-const deviceServices = createDeviceServices();
 const clients = createEmulatorClients({
   host: process.env.EXPO_PUBLIC_EMULATOR_HOST,
   persistence: createAuthPersistence(),
 });
+const baseServices = { ...createDeviceServices(), ...createFirebaseServices(clients) };
 const services = {
-  ...deviceServices,
-  ...createFirebaseServices(clients),
-  mediaStore: createFakeMediaStore(deviceServices),
-  views: { ...deviceServices.views, SignInFooter: DemoSignInButton },
+  ...baseServices,
+  mediaStore: createFakeMediaStore(baseServices),
+  views: { ...baseServices.views, SignInFooter: DemoSignInButton },
 };
 
 registerRootComponent(() => createElement(App, { services }));

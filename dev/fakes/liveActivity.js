@@ -1,4 +1,11 @@
-// SKELETON
+/** `getContent` returns the countdown's content, or null when none is visible. */
 export function createFakeLiveActivity() {
-  return { clear: async () => {} };
+  let content = null;
+  return {
+    getContent: () => content,
+    async show(nextContent) {
+      if (content || nextContent.status !== "finished") content = nextContent;
+    },
+    clear: async () => void (content = null),
+  };
 }

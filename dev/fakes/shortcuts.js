@@ -1,4 +1,7 @@
-// SKELETON
 export function createFakeShortcuts() {
-  return {};
+  let items = [];
+  return {
+    getItems: () => items,
+    publish: async (nextItems) => void (items = nextItems),
+  };
 }

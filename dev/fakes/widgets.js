@@ -1,4 +1,9 @@
-// SKELETON
+/** `getTimeline` returns the published timeline, or null once it is cleared. */
 export function createFakeWidgets() {
-  return { clear: async () => {} };
+  let timeline = null;
+  return {
+    getTimeline: () => timeline,
+    publish: async (nextTimeline) => void (timeline = nextTimeline),
+    clear: async () => void (timeline = null),
+  };
 }

@@ -1,0 +1,47 @@
+import { fitSize } from "../../media/imageSize.js";
+import { getSopTitle, getUpdateLabel } from "../../sops/labels.js";
+import { listWrittenSteps } from "../../sops/selectors.js";
+
+// Two figures with their captions fit on an A4 page, in both formats.
+const MAX_FIGURE_WIDTH_PX = 600;
+const MAX_FIGURE_HEIGHT_PX = 380;
+
+/** Replaces the characters that XML forbids: one of them makes Word refuse the whole file. */
+function sanitizeText(text) {
+  return text.replace(/[^\t\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu, " ");
+}
+
+function buildStep(t, step, index) {
+  const title = sanitizeText(step.title).trim();
+  const number = index + 1;
+  return {
+    heading: title ? `${number}. ${title}` : t("sops.step.name", { number }),
+    blocks: step.blocks.map(({ type, runs }) => ({
+      type,
+      runs: runs.map(({ text, marks }) => ({ text: sanitizeText(text), marks })),
+    })),
+  };
+}
+
+function buildFigure(t, image, index) {
+  const name = t("sops.export.figure", { number: index + 1 });
+  return {
+    data: image.data,
+    size: fitSize(image, MAX_FIGURE_WIDTH_PX, MAX_FIGURE_HEIGHT_PX),
+    caption: image.caption ? `${name} – ${sanitizeText(image.caption)}` : name,
+  };
+}
+
+/** Returns what the PDF and the DOCX both print. Each of `images` is a row with its `data`. */
+export function buildSopContent({ sop, images, business, i18n: { t, language } }) {
+  const author = sanitizeText(business.tradeName || business.legalName);
+  return {
+    language,
+    author,
+    title: sanitizeText(getSopTitle(t, sop)),
+    subtitle: `${author} · ${getUpdateLabel(t, sop, business)}`,
+    steps: listWrittenSteps(sop).map((step, index) => buildStep(t, step, index)),
+    galleryHeading: t("sops.export.galleryHeading"),
+    figures: images.map((image, index) => buildFigure(t, image, index)),
+  };
+}

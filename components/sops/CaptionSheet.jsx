@@ -1,0 +1,37 @@
+import { useForm } from "../../hooks/useForm.js";
+import { useI18n } from "../../hooks/useI18n.js";
+import { setSopImageCaption } from "../../lib/sops/imageCommands.js";
+import { captionSchema } from "../../lib/sops/schemas.js";
+import { useAccount } from "../../providers/AccountProvider.jsx";
+import Button from "../ui/Button.jsx";
+import Sheet from "../ui/Sheet.jsx";
+import TextField from "../ui/TextField.jsx";
+
+export default function CaptionSheet({ image, number, onClose }) {
+  const { t } = useI18n();
+  const context = useAccount();
+  const form = useForm({
+    initialValues: { caption: image.caption },
+    schema: captionSchema,
+    async onSubmit({ caption }) {
+      await setSopImageCaption(context, { imageId: image.id, caption });
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title={t("sops.image.name", { number })}
+      isDirty={form.isDirty}
+      onClose={onClose}
+      footer={<Button label={t("common.save")} onPress={form.submit} />}
+    >
+      <TextField
+        label={t("sops.image.caption")}
+        multiline
+        autoFocus
+        onSubmit={form.submit}
+        {...form.getField("caption")}
+      />
+    </Sheet>
+  );
+}

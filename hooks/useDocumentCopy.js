@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { duplicateDocument, selectCurrentVatTreatment } from "../lib/documents/drafts.js";
 import { convertQuote } from "../lib/documents/quotes.js";
+import { reviseQuote } from "../lib/documents/replacements.js";
 import { useAccount } from "../providers/AccountProvider.jsx";
 import { useFeedback } from "../providers/FeedbackProvider.jsx";
 import { useI18n } from "./useI18n.js";
@@ -26,16 +27,29 @@ export function useDocumentCopy() {
     });
   }
 
+  const openDocument = ({ id }) => navigation.push("Document", { documentId: id });
+
   async function openCopy(document, createDraft, message) {
     if (!(await confirmVatTreatment(document))) return;
-    const draft = await createDraft(context, document.id);
-    navigation.push("Document", { documentId: draft.id });
+    openDocument(await createDraft(context, document.id));
     showMessage(message);
+  }
+
+  /** Opens the confirmed `draft` even if `issueDraft` fails, so that the user sees it. */
+  async function issueAndOpen(draft, issueDraft) {
+    try {
+      await issueDraft(draft, { isConfirmed: true });
+    } finally {
+      openDocument(draft);
+    }
   }
 
   return {
     confirmVatTreatment,
+    openDocument,
+    issueAndOpen,
     openDuplicate: (document) => openCopy(document, duplicateDocument, t("documents.duplicated")),
     openFinalInvoice: (quote) => openCopy(quote, convertQuote, t("documents.converted")),
+    openRevision: (quote) => openCopy(quote, reviseQuote, t("corrections.revised")),
   };
 }

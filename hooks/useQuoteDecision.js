@@ -1,20 +1,25 @@
 import { decideQuote } from "../lib/documents/quotes.js";
+import { selectRow } from "../lib/store/selectors.js";
 import { useAccount } from "../providers/AccountProvider.jsx";
 import { useFeedback } from "../providers/FeedbackProvider.jsx";
 import { useI18n } from "./useI18n.js";
+import { useStore } from "./useStore.js";
 
 /** Returns the actions that record the client's answer to the quote in `summary`. */
 export function useQuoteDecision({ document, status }) {
   const { t } = useI18n();
   const context = useAccount();
   const { confirm, showMessage } = useFeedback();
+  const isSigned = Boolean(useStore(selectRow, "quoteDecisions", document.id)?.signature);
+  const isUndecided = document.type === "quote" && (status === "sent" || status === "expired");
 
   async function recordOutcome(outcome) {
     await decideQuote(context, { quoteId: document.id, outcome });
     showMessage(t(`documents.decided.${outcome}`));
   }
 
-  function confirmExpiredQuote() {
+  async function confirmValidity() {
+    if (status !== "expired") return true;
     return confirm({
       title: t("documents.acceptExpired.title"),
       message: t("documents.acceptExpired.message", { validUntil: document.validUntil }),
@@ -22,11 +27,24 @@ export function useQuoteDecision({ document, status }) {
     });
   }
 
+  function confirmSignatureLoss() {
+    return confirm({
+      title: t("issuing.signing.eraseTitle"),
+      message: t("issuing.signing.eraseMessage"),
+      confirmLabel: t("documents.actions.reject"),
+      isDestructive: true,
+    });
+  }
+
   return {
-    isUndecided: document.type === "quote" && (status === "sent" || status === "expired"),
+    isUndecided,
+    isSignable: isUndecided || (status === "accepted" && !isSigned),
+    confirmValidity,
     async acceptQuote() {
-      if (status !== "expired" || (await confirmExpiredQuote())) await recordOutcome("accepted");
+      if (await confirmValidity()) await recordOutcome("accepted");
     },
-    rejectQuote: () => recordOutcome("rejected"),
+    async rejectQuote() {
+      if (!isSigned || (await confirmSignatureLoss())) await recordOutcome("rejected");
+    },
   };
 }

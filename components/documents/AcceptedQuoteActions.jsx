@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { useDocumentCopy } from "../../hooks/useDocumentCopy.js";
@@ -12,24 +11,17 @@ import DepositSheet from "./DepositSheet.jsx";
 
 export default function AcceptedQuoteActions({ quote, isIssuing, onIssue }) {
   const { t } = useI18n();
-  const navigation = useNavigation();
-  const { confirmVatTreatment, openFinalInvoice } = useDocumentCopy();
+  const { confirmVatTreatment, issueAndOpen, openDocument, openFinalInvoice } = useDocumentCopy();
   const finalInvoice = useStore(selectFinalInvoice, quote.id);
   const [isDepositOpen, setIsDepositOpen] = useState(false);
-  const openDocument = ({ id }) => navigation.push("Document", { documentId: id });
 
   async function handleRequestDeposit() {
     setIsDepositOpen(await confirmVatTreatment(quote));
   }
 
-  /** Opens the deposit invoice even if issuing fails, so that the user sees the draft. */
-  async function handleDepositDraft(draft) {
+  function handleDepositDraft(draft) {
     setIsDepositOpen(false);
-    try {
-      await onIssue(draft, { isConfirmed: true });
-    } finally {
-      openDocument(draft);
-    }
+    return issueAndOpen(draft, onIssue);
   }
 
   if (finalInvoice) {

@@ -5,20 +5,24 @@ import { useI18n } from "../../hooks/useI18n.js";
 import { useStore } from "../../hooks/useStore.js";
 import { useToday } from "../../hooks/useToday.js";
 import { MAX_FORM_WIDTH } from "../../lib/design/tokens.js";
-import { selectDocumentSummary } from "../../lib/documents/summaries.js";
+import { isPayable, selectDocumentSummary } from "../../lib/documents/summaries.js";
 import FacturXSection from "../facturx/FacturXSection.jsx";
 import QuoteMissionSection from "../missions/QuoteMissionSection.jsx";
 import InvoicePayments from "../payments/InvoicePayments.jsx";
+import OverpaymentNotice from "../payments/OverpaymentNotice.jsx";
 import IconButton from "../ui/IconButton.jsx";
 import ScrollBody from "../ui/ScrollBody.jsx";
 import Section from "../ui/Section.jsx";
 import StackHeader from "../ui/StackHeader.jsx";
 import Text from "../ui/Text.jsx";
 import DocumentLines from "./DocumentLines.jsx";
+import InvoiceCorrections from "./InvoiceCorrections.jsx";
 import MainActions from "./MainActions.jsx";
 import OtherActions from "./OtherActions.jsx";
 import PendingIssueNotice from "./PendingIssueNotice.jsx";
 import RelatedDocuments from "./RelatedDocuments.jsx";
+import SendActions from "./SendActions.jsx";
+import SignatureCard from "./SignatureCard.jsx";
 import SummaryCard from "./SummaryCard.jsx";
 import TotalsCard from "./TotalsCard.jsx";
 
@@ -28,6 +32,11 @@ export default function DocumentDetails({ documentId, isIssuing, onIssue, onReco
   const navigation = useNavigation();
   const today = useToday();
   const summary = useStore(selectDocumentSummary, documentId, today);
+  const creditedSummary = useStore(
+    selectDocumentSummary,
+    summary?.document.creditedInvoiceId,
+    today,
+  );
   if (!summary) return null;
 
   const { document, kind } = summary;
@@ -56,6 +65,9 @@ export default function DocumentDetails({ documentId, isIssuing, onIssue, onReco
       />
       <ScrollBody footer={footer} maxWidth={MAX_FORM_WIDTH}>
         <SummaryCard summary={summary} />
+        <OverpaymentNotice summary={creditedSummary ?? summary} />
+        <SignatureCard quoteId={documentId} />
+        {isIssued(document) && <SendActions summary={summary} />}
         <Section title={t("documents.lines")}>
           <DocumentLines lines={document.lines} />
           <TotalsCard
@@ -69,6 +81,7 @@ export default function DocumentDetails({ documentId, isIssuing, onIssue, onReco
         <RelatedDocuments document={document} today={today} />
         {summary.status === "accepted" && <QuoteMissionSection quote={document} />}
         <FacturXSection document={document} />
+        {isPayable(document) && <InvoiceCorrections summary={summary} onIssue={onIssue} />}
         {isIssued(document) && <OtherActions summary={summary} />}
       </ScrollBody>
     </>

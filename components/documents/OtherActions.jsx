@@ -1,35 +1,40 @@
 import { useDocumentCopy } from "../../hooks/useDocumentCopy.js";
+import { useDocumentSharing } from "../../hooks/useDocumentSharing.js";
 import { useI18n } from "../../hooks/useI18n.js";
 import { useQuoteDecision } from "../../hooks/useQuoteDecision.js";
 import { useStore } from "../../hooks/useStore.js";
-import { shareDocumentPdf } from "../../lib/documents/pdf.js";
 import { selectRows } from "../../lib/store/selectors.js";
-import { useAccount } from "../../providers/AccountProvider.jsx";
 import ListRow from "../ui/ListRow.jsx";
 import RowGroup from "../ui/RowGroup.jsx";
 import Section from "../ui/Section.jsx";
+import ActionRow from "./ActionRow.jsx";
 
 /** The actions of an issued document that are not in its footer. */
 export default function OtherActions({ summary }) {
-  const { document, status } = summary;
+  const { document, kind, status } = summary;
   const { t } = useI18n();
-  const context = useAccount();
-  const { openDuplicate } = useDocumentCopy();
+  const { sharePdf } = useDocumentSharing(document.id);
+  const { openDuplicate, openRevision } = useDocumentCopy();
   const { isUndecided, acceptQuote, rejectQuote } = useQuoteDecision(summary);
   const quoteInvoices = useStore(selectRows, "documents", "sourceQuoteId", document.id);
   const isRejectable = isUndecided || (status === "accepted" && quoteInvoices.length === 0);
+  if (kind === "creditNote") return null;
   return (
     <Section title={t("common.actions")}>
       <RowGroup>
         {status === "accepted" && (
-          <ListRow
-            icon="share"
-            title={t("documents.actions.share")}
-            onPress={() => shareDocumentPdf(context, document.id)}
-          />
+          <ActionRow icon="share" title={t("documents.actions.share")} onPress={sharePdf} />
         )}
         {status === "rejected" && (
           <ListRow icon="check" title={t("documents.actions.accept")} onPress={acceptQuote} />
+        )}
+        {(isUndecided || status === "rejected") && (
+          <ListRow
+            icon="edit"
+            title={t("corrections.revise")}
+            subtitle={t("corrections.reviseHint")}
+            onPress={() => openRevision(document)}
+          />
         )}
         <ListRow
           icon="copy"

@@ -6,6 +6,7 @@ import Card from "../ui/Card.jsx";
 import Row from "../ui/Row.jsx";
 import Text from "../ui/Text.jsx";
 import ValueRow from "../ui/ValueRow.jsx";
+import ClientLink from "./ClientLink.jsx";
 import StatusBadges from "./StatusBadges.jsx";
 
 const DATE_FIELDS = ["issueDate", "validUntil", "dueDate"];
@@ -21,7 +22,7 @@ export default function SummaryCard({ summary }) {
         </Text>
         <StatusBadges summary={summary} />
       </Row>
-      <Text variant="section">{clientName}</Text>
+      <ClientLink contactId={document.contactId} name={clientName} />
       {DATE_FIELDS.filter((field) => document[field]).map((field) => (
         <ValueRow
           key={field}

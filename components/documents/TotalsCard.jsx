@@ -4,6 +4,11 @@ import Card from "../ui/Card.jsx";
 import Text from "../ui/Text.jsx";
 import ValueRow from "../ui/ValueRow.jsx";
 
+function describeDeduction(t, { number, isCreditNote }) {
+  if (isCreditNote) return t("corrections.earlierCredit", { number });
+  return t(number ? "documents.totals.deduction" : "documents.totals.draftDeduction", { number });
+}
+
 /** `totals` is the result of `calculateDocumentTotals`, already net of `deductions`. */
 export default function TotalsCard({ totals, deductions, vatTreatment }) {
   const { t, formatAmount } = useI18n();
@@ -11,13 +16,11 @@ export default function TotalsCard({ totals, deductions, vatTreatment }) {
   const hasVat = isVatCharged(vatTreatment) || vatEntries.length > 0;
   return (
     <Card>
-      {deductions.map(({ invoiceId, number, totalExclTaxCents }) => (
+      {deductions.map((deduction) => (
         <ValueRow
-          key={invoiceId}
-          label={t(number ? "documents.totals.deduction" : "documents.totals.draftDeduction", {
-            number,
-          })}
-          value={formatAmount(-totalExclTaxCents)}
+          key={deduction.invoiceId}
+          label={describeDeduction(t, deduction)}
+          value={formatAmount(-deduction.totalExclTaxCents)}
         />
       ))}
       {hasVat && (

@@ -5,7 +5,7 @@ import { useStore } from "../../hooks/useStore.js";
 import { useToday } from "../../hooks/useToday.js";
 import { getProposedPaymentCents } from "../../lib/documents/advance.js";
 import { selectDocumentSummary } from "../../lib/documents/summaries.js";
-import { recordPayment } from "../../lib/payments/commands.js";
+import { recordPayment, recordRefund } from "../../lib/payments/commands.js";
 import { paymentSchema } from "../../lib/payments/schemas.js";
 import { selectLastPaymentMethod } from "../../lib/payments/selectors.js";
 import { useAccount } from "../../providers/AccountProvider.jsx";
@@ -15,7 +15,8 @@ import Sheet from "../ui/Sheet.jsx";
 import Text from "../ui/Text.jsx";
 import PaymentFields from "./PaymentFields.jsx";
 
-export default function PaymentSheet({ invoiceId, onClose }) {
+/** Records money received for an invoice or, with `isRefund`, returned to its client. */
+export default function PaymentSheet({ invoiceId, isRefund, onClose }) {
   const { t, formatAmountInput } = useI18n();
   const context = useAccount();
   const { showMessage } = useFeedback();
@@ -23,18 +24,25 @@ export default function PaymentSheet({ invoiceId, onClose }) {
   const confirmEntryDate = useConfirmEntryDate(today);
   const summary = useStore(selectDocumentSummary, invoiceId, today);
   const method = useStore(selectLastPaymentMethod);
+  const keyPrefix = isRefund ? "payments.refund" : "payments";
+  const recordEntry = isRefund ? recordRefund : recordPayment;
+  const balanceCents = Math.max(0, isRefund ? -summary.balanceCents : summary.balanceCents);
   const form = useForm({
     initialValues: {
-      amountCents: formatAmountInput(getProposedPaymentCents(summary)),
+      amountCents: formatAmountInput(isRefund ? balanceCents : getProposedPaymentCents(summary)),
       date: today,
       method,
     },
     schema: paymentSchema,
-    errorFields: { paymentExceedsBalance: "amountCents", dateInFuture: "date" },
+    errorFields: {
+      paymentExceedsBalance: "amountCents",
+      refundExceedsOverpayment: "amountCents",
+      dateInFuture: "date",
+    },
     async onSubmit(values) {
       if (!(await confirmEntryDate(values.date))) return;
-      await recordPayment(context, { ...values, documentId: invoiceId });
-      showMessage(t("payments.recorded", { amountCents: values.amountCents }));
+      await recordEntry(context, { ...values, documentId: invoiceId });
+      showMessage(t(`${keyPrefix}.recorded`, { amountCents: values.amountCents }));
       context.services.haptics.signalSuccess();
       onClose();
     },
@@ -42,16 +50,16 @@ export default function PaymentSheet({ invoiceId, onClose }) {
 
   return (
     <Sheet
-      title={t("payments.sheetTitle")}
+      title={t(`${keyPrefix}.sheetTitle`)}
       isDirty={form.isDirty}
       onClose={onClose}
-      footer={<Button label={t("payments.save")} onPress={form.submit} />}
+      footer={<Button label={t(`${keyPrefix}.save`)} onPress={form.submit} />}
     >
       <Text color="muted">{`${summary.document.number} · ${summary.clientName}`}</Text>
       <PaymentFields
         form={form}
         today={today}
-        amountHint={t("payments.balanceHint", { balanceCents: summary.balanceCents })}
+        amountHint={t(`${keyPrefix}.balanceHint`, { balanceCents })}
       />
     </Sheet>
   );

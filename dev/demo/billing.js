@@ -1,4 +1,4 @@
-import { addCalendarDays, getYear } from "../../functions/domain/dates.js";
+import { addCalendarDays, countDaysBetween, getYear } from "../../functions/domain/dates.js";
 import { buildDeductions } from "../../functions/domain/deposits.js";
 import { numberDraft } from "../../functions/domain/issuing.js";
 import { applyPercentage } from "../../functions/domain/money.js";
@@ -6,8 +6,9 @@ import { getCounterId } from "../../functions/domain/numbering.js";
 import { getContactName } from "../../functions/domain/parties.js";
 import { calculateDocumentTotals } from "../../functions/domain/totals.js";
 import { sortAscending } from "../../lib/collections.js";
-import { buildEmptyDraft } from "../../lib/documents/drafts.js";
+import { buildEmptyDraft, buildFlatRateLine } from "../../lib/documents/drafts.js";
 import { OPERATION_LABELS } from "../../lib/export/document/labels.js";
+import { DEMO_SIGNATURE } from "./signature.js";
 
 const DEPOSIT_PCT = 30;
 
@@ -43,13 +44,14 @@ function createBillingWriter(generator) {
     countersById,
     addDraft: (contact, date, fields) => addRow("documents", buildDraft(contact, date, fields)),
 
-    addIssuedDocument(contact, issueDate, { sourceQuote, ...fields }) {
+    addIssuedDocument(contact, issueDate, { sourceQuote, creditedInvoice, ...fields }) {
       const draft = buildDraft(contact, issueDate, {
         ...fields,
         sourceQuoteId: sourceQuote?.id ?? null,
+        creditedInvoiceId: creditedInvoice?.id ?? null,
       });
       const previousCounter = countersById.get(getCounterId(draft.type, getYear(issueDate)));
-      const sources = { business, contact, sourceQuote, issueDate };
+      const sources = { business, contact, sourceQuote, creditedInvoice, issueDate };
       const { document, counter } = numberDraft(draft, sources, previousCounter, draft.createdAt);
       countersById.set(counter.id, counter);
       return addRow("documents", document);
@@ -119,8 +121,25 @@ function planJob(generator, writer, contact, recency) {
     });
   }
 
-  const recordDecision = (outcome) => (date) =>
-    generator.addRow("quoteDecisions", { id: quote.id, outcome, date });
+  function issueCreditNote(date) {
+    const line = buildFlatRateLine("Geste commercial", { vatRate: 0, baseCents: 6000 });
+    issueInvoice(date, { creditedInvoice: invoices.at(-1), lines: [line] });
+  }
+
+  function addReminder(date) {
+    const { id: documentId, contactId, dueDate, totalInclTaxCents } = invoices.at(-1);
+    generator.addRow("paymentReminders", {
+      documentId,
+      contactId,
+      date,
+      balanceCents: totalInclTaxCents,
+      daysLate: countDaysBetween(dueDate, date),
+    });
+  }
+
+  const signatureFields = recency === 2 && { signerName: contact.name, signature: DEMO_SIGNATURE };
+  const recordDecision = (outcome, fields) => (date) =>
+    generator.addRow("quoteDecisions", { id: quote.id, outcome, date, ...fields });
   const payLastInvoice = (date) => writer.addFullPayment(invoices.at(-1), date);
 
   const isUnanswered = recency < 2 || recency % 13 === 0;
@@ -133,7 +152,7 @@ function planJob(generator, writer, contact, recency) {
   const isLate = recency === 7;
   return [
     [0, issueQuote],
-    [4, recordDecision("accepted")],
+    [4, recordDecision("accepted", signatureFields)],
     ...(depositPct
       ? [
           [5, issueDeposit],
@@ -141,7 +160,8 @@ function planJob(generator, writer, contact, recency) {
         ]
       : []),
     [28, (date) => issueInvoice(date, { lines, deductions: buildDeductions(invoices) })],
-    ...(isLate ? [] : [[46, payLastInvoice]]),
+    isLate ? [66, addReminder] : [46, payLastInvoice],
+    ...(recency % 50 === 5 ? [[55, issueCreditNote]] : []),
   ];
 }
 

@@ -14,16 +14,19 @@ import { validateRelations } from "./validateRelations.js";
 /** Returns the rows that the snapshot of `draft` is made from, and its issue date at `now`. */
 export async function readSnapshotSources(reader, draft, now) {
   const readReference = (table, id) => (id ? reader.getRow(table, id) : null);
-  const [business, contact, template, sourceQuote, creditedInvoice] = await Promise.all([
-    reader.getBusiness(),
-    readReference("contacts", draft.contactId),
-    readReference("templates", draft.templateId),
-    readReference("documents", draft.sourceQuoteId),
-    readReference("documents", draft.creditedInvoiceId),
-  ]);
+  const [business, contact, chosenTemplate, sourceQuote, creditedInvoice, revisedQuote] =
+    await Promise.all([
+      reader.getBusiness(),
+      readReference("contacts", draft.contactId),
+      readReference("templates", draft.templateId),
+      readReference("documents", draft.sourceQuoteId),
+      readReference("documents", draft.creditedInvoiceId),
+      readReference("documents", draft.revisedQuoteId),
+    ]);
   assertRule(business, "businessRequired");
+  const template = chosenTemplate ?? (await readReference("templates", business.defaultTemplateId));
   const issueDate = getCalendarDate(now, business.timeZone);
-  return { business, contact, template, sourceQuote, creditedInvoice, issueDate };
+  return { business, contact, template, sourceQuote, creditedInvoice, revisedQuote, issueDate };
 }
 
 /** Runs every check that precedes issuing, and returns the snapshot's sources. */

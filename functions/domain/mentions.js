@@ -9,6 +9,8 @@ const WORDING_VERSIONS = [
     exempt: "TVA non applicable, article 293 B du CGI",
     reverseCharge: "Autoliquidation",
     outsideEu: "TVA non applicable – art. 259-1 du CGI",
+    intraEuGoods: "Exonération de TVA, article 262 ter, I du CGI",
+    exportGoods: "Exonération de TVA, article 262, I du CGI",
     exemptTraining: "Exonération de TVA, article 261-4-4° a du CGI",
     vatOnDebits: "Option pour le paiement de la taxe d'après les débits",
     earlyPayment: "Escompte pour paiement anticipé : néant",
@@ -18,23 +20,50 @@ const WORDING_VERSIONS = [
   },
 ];
 
-function listVatMentions(wording, vatTreatment, business) {
+const GOODS_TREATMENTS = { reverseCharge: "intraEuGoods", outsideEu: "exportGoods" };
+
+function findWording(issueDate) {
+  return WORDING_VERSIONS.find(({ validFrom }) => validFrom <= issueDate);
+}
+
+/** Returns the reason why `vatTreatment` charges no VAT, or null if it does. */
+export function getVatWording(vatTreatment, issueDate) {
+  return findWording(issueDate)[vatTreatment] ?? null;
+}
+
+function listVatMentions(wording, { vatTreatment, operationType }, business) {
   if (isVatCharged(vatTreatment)) return business.hasVatOnDebits ? [wording.vatOnDebits] : [];
+  if (operationType === "both" && vatTreatment in GOODS_TREATMENTS) {
+    const goodsTreatment = business.vatExempt ? "exempt" : GOODS_TREATMENTS[vatTreatment];
+    return [`Biens : ${wording[goodsTreatment]}`, `Services : ${wording[vatTreatment]}`];
+  }
   if (vatTreatment === "reverseCharge" && business.vatExempt) {
     return [wording.exempt, wording.reverseCharge];
   }
   return [wording[vatTreatment]];
 }
 
+/** A deposit that was invoiced without VAT under another treatment keeps its own reason. */
+function listDeductionMentions({ deductions, vatTreatment }) {
+  return deductions
+    .filter((deposit) => deposit.number && deposit.vatTreatment !== vatTreatment)
+    .filter((deposit) => !isVatCharged(deposit.vatTreatment))
+    .map(
+      (deposit) =>
+        `Acompte ${deposit.number} : ${getVatWording(deposit.vatTreatment, deposit.issueDate)}`,
+    );
+}
+
 /** Returns the legal wording of `document`. A payment mention that does not apply is null. */
 export function buildMentions(document, { business, contact, creditedInvoice, issueDate }) {
-  const wording = WORDING_VERSIONS.find(({ validFrom }) => validFrom <= issueDate);
+  const wording = findWording(issueDate);
   const isPayable = !["quote", "creditNote"].includes(getDocumentKind(document));
   const hasPenalties = isPayable && isProfessional(contact);
   return {
-    vat:
-      creditedInvoice?.snapshot.mentions.vat ??
-      listVatMentions(wording, document.vatTreatment, business),
+    vat: creditedInvoice?.snapshot.mentions.vat ?? [
+      ...listVatMentions(wording, document, business),
+      ...listDeductionMentions(document),
+    ],
     earlyPayment: isPayable ? wording.earlyPayment : null,
     latePenalty: hasPenalties ? wording.latePenalty : null,
     recoveryIndemnity: hasPenalties ? wording.recoveryIndemnity : null,

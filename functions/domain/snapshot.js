@@ -22,6 +22,7 @@ const SELLER_FIELDS = [
   "phone",
   "vatExempt",
   "vatNumber",
+  "hasVatOnDebits",
   "rcsCity",
   "insurance",
   "trainingNumber",
@@ -63,7 +64,7 @@ function resolveDates(draft, business, issueDate) {
 
 /** Returns `draft` as it reads on `issueDate`: default dates resolved and `snapshot` attached. */
 export function freezeDraft(draft, sources) {
-  const { business, contact, template, sourceQuote, creditedInvoice, issueDate } = sources;
+  const { business, contact, template, issueDate } = sources;
   return {
     ...draft,
     ...resolveDates(draft, business, issueDate),
@@ -73,8 +74,9 @@ export function freezeDraft(draft, sources) {
       client: pickFields(contact, CLIENT_FIELDS),
       vatTreatment: draft.vatTreatment,
       mentions: buildMentions(draft, sources),
-      sourceQuote: citeDocument(sourceQuote),
-      creditedInvoice: citeDocument(creditedInvoice),
+      sourceQuote: citeDocument(sources.sourceQuote),
+      creditedInvoice: citeDocument(sources.creditedInvoice),
+      revisedQuote: citeDocument(sources.revisedQuote),
       template: pickFields(template ?? DEFAULT_TEMPLATE, Object.keys(DEFAULT_TEMPLATE)),
     },
   };

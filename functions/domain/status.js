@@ -15,7 +15,13 @@ export function isCancelled(invoice, creditNotes) {
   return creditNotes.some(isIssued) && calculateUncreditedCents(invoice, creditNotes) <= 0;
 }
 
-function getQuoteStatus(quote, decision, today) {
+/** An acceptance that another phone recorded offline prevails over a revision. */
+export function isReplaced(decision, revisions) {
+  return decision?.outcome !== "accepted" && revisions.some(isIssued);
+}
+
+function getQuoteStatus(quote, decision, revisions, today) {
+  if (isReplaced(decision, revisions)) return "replaced";
   if (decision) return decision.outcome;
   return today > quote.validUntil ? "expired" : "sent";
 }
@@ -28,9 +34,12 @@ function getInvoiceStatus(invoice, payments, creditNotes, today) {
 }
 
 /** Derives the status from the facts. The stored `status` field can lag, so it is never read. */
-export function getDocumentStatus(document, { decision, payments = [], creditNotes = [], today }) {
+export function getDocumentStatus(
+  document,
+  { decision, revisions = [], payments = [], creditNotes = [], today },
+) {
   if (!isIssued(document)) return "draft";
-  if (document.type === "quote") return getQuoteStatus(document, decision, today);
+  if (document.type === "quote") return getQuoteStatus(document, decision, revisions, today);
   if (document.creditedInvoiceId) return "sent";
   return getInvoiceStatus(document, payments, creditNotes, today);
 }

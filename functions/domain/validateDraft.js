@@ -113,7 +113,8 @@ export function validateDraft(draft, { business, contact, issueDate }) {
   assertRule(contact, "clientRequired");
   // A credit note follows its invoice's treatment, whatever the business's current VAT status.
   assertRule(
-    draft.creditedInvoiceId || listVatTreatments(business, contact).includes(draft.vatTreatment),
+    draft.creditedInvoiceId ||
+      listVatTreatments(business, contact, draft.operationType).includes(draft.vatTreatment),
     "vatTreatmentChanged",
   );
   validateLines(draft);

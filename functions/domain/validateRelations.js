@@ -1,9 +1,13 @@
 import { dequal } from "dequal";
 
+import {
+  assertCreditable,
+  assertCreditWithinInvoice,
+  calculateUncreditedTotals,
+} from "./creditNotes.js";
 import { buildDeductions, calculateRemainingTotals, findLiveFinalInvoice } from "./deposits.js";
 import { getDocumentKind, isIssued } from "./documentKind.js";
 import { assertRule } from "./errors.js";
-import { calculateUncreditedCents, isCancelled } from "./status.js";
 
 /** Returns the accepted, not yet converted quote of `draft`, with its issued invoices. */
 async function readOpenQuote(reader, draft) {
@@ -40,26 +44,31 @@ async function validateFinalInvoice(reader, draft) {
 }
 
 async function validateCreditNote(reader, draft) {
-  const [invoice, creditNotes] = await Promise.all([
+  const [invoice, creditNotes, quoteInvoices] = await Promise.all([
     reader.getRow("documents", draft.creditedInvoiceId),
     reader.findRows("documents", "creditedInvoiceId", draft.creditedInvoiceId),
+    draft.sourceQuoteId ? reader.findRows("documents", "sourceQuoteId", draft.sourceQuoteId) : [],
   ]);
-  assertRule(
-    invoice?.type === "invoice" && isIssued(invoice) && !invoice.creditedInvoiceId,
-    "invoiceNotIssued",
-  );
+  assertCreditable(invoice, creditNotes, quoteInvoices);
   assertRule(
     invoice.contactId === draft.contactId && invoice.sourceQuoteId === draft.sourceQuoteId,
     "clientMismatch",
   );
   assertRule(invoice.vatTreatment === draft.vatTreatment, "vatTreatmentChanged");
-  assertRule(draft.totalInclTaxCents <= 0, "deductionsExceedTotal");
-  const remainingCents = calculateUncreditedCents(invoice, creditNotes);
+  assertCreditWithinInvoice(draft, calculateUncreditedTotals(invoice, creditNotes));
+}
+
+async function validateRevision(reader, draft) {
+  const [quote, decision] = await Promise.all([
+    reader.getRow("documents", draft.revisedQuoteId),
+    reader.getRow("quoteDecisions", draft.revisedQuoteId),
+  ]);
   assertRule(
-    !isCancelled(invoice, creditNotes) && remainingCents + draft.totalInclTaxCents >= 0,
-    "creditExceedsInvoice",
-    { remainingCents },
+    draft.type === "quote" && quote?.type === "quote" && isIssued(quote),
+    "quoteNotIssued",
   );
+  assertRule(quote.contactId === draft.contactId, "clientMismatch");
+  assertRule(decision?.outcome !== "accepted", "revisedQuoteAccepted");
 }
 
 /** Throws a `BusinessRuleError` when `draft` conflicts with the documents that it refers to. */
@@ -69,4 +78,5 @@ export async function validateRelations(reader, draft) {
   else if (kind === "finalInvoice") await validateFinalInvoice(reader, draft);
   else if (kind === "creditNote") await validateCreditNote(reader, draft);
   else assertRule(draft.deductions.length === 0, "deductionsChanged");
+  if (draft.revisedQuoteId) await validateRevision(reader, draft);
 }

@@ -7,12 +7,12 @@ import { applyVatTreatment, resolveVatTreatment } from "../../functions/domain/v
 import { selectBusiness } from "../business/selectors.js";
 import { runTransaction } from "../store/transaction.js";
 
-/** Returns the fields of an empty draft. A null date means the default, counted at issue. */
+/** Returns the fields of an empty draft. A null date or template means the default at issue. */
 export function buildEmptyDraft(business) {
   return {
     status: "draft",
     contactId: null,
-    templateId: business.defaultTemplateId ?? null,
+    templateId: null,
     sourceQuoteId: null,
     creditedInvoiceId: null,
     isDeposit: false,
@@ -53,11 +53,29 @@ export function copyContent(document) {
   };
 }
 
+/** Returns the fields that identify one order, which the documents of that order share. */
+export function copyOrderDetails({ purchaseOrder, serviceDate, serviceEndDate }) {
+  return { purchaseOrder, serviceDate, serviceEndDate };
+}
+
+/** Returns the one line that a deposit or a partial credit note has at `vatRate`. */
+export function buildFlatRateLine(description, { vatRate, baseCents }) {
+  return {
+    id: `rate-${vatRate}`,
+    description,
+    qty: 1,
+    unit: "flatRate",
+    unitPriceCents: baseCents,
+    vatRate,
+    discountPct: 0,
+  };
+}
+
 /** Returns the VAT treatment that a draft with the content of `document` gets today. */
 export function selectCurrentVatTreatment(state, document) {
   if (document.creditedInvoiceId) return document.vatTreatment;
   const contact = state.contacts.get(document.contactId);
-  return resolveVatTreatment(selectBusiness(state), contact, document.chosenVatTreatment);
+  return resolveVatTreatment(selectBusiness(state), contact, document);
 }
 
 /** A draft final invoice follows its quote's deposits as they are issued, credited or deleted. */

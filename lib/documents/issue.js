@@ -8,6 +8,12 @@ import { createStateReader } from "../store/selectors.js";
 import { runTransaction } from "../store/transaction.js";
 import { sendIssueRequest } from "../sync/issueRequests.js";
 import { getRowKey } from "../sync/syncOps.js";
+import { selectEffectiveTemplate, selectLogoSource } from "../templates/selectors.js";
+
+function selectIsLogoPending(state, draft) {
+  const logo = selectLogoSource(state, selectEffectiveTemplate(state, draft.templateId)?.id);
+  return Boolean(logo) && !logo.url;
+}
 
 /** Pushes the queue, and checks that the server has every row that the snapshot is made from. */
 async function pushSourceRows({ store, sync, uid }, draft) {
@@ -15,14 +21,16 @@ async function pushSourceRows({ store, sync, uid }, draft) {
   const { error } = await sync.push();
   assertRule(!error || !isConnectionError(error), "numberingNeedsConnection");
   if (error) throw error;
+  const state = store.getState();
+  assertRule(!selectIsLogoPending(state, draft), "logoNotUploaded");
   const opIds = [
     getRowKey("business", uid),
     getRowKey("documents", draft.id),
     getRowKey("contacts", draft.contactId),
-    getRowKey("templates", draft.templateId),
-    getRowKey("quoteDecisions", draft.sourceQuoteId),
+    getRowKey("templates", selectEffectiveTemplate(state, draft.templateId)?.id),
+    getRowKey("quoteDecisions", draft.sourceQuoteId ?? draft.revisedQuoteId),
   ];
-  assertRule(!opIds.some((id) => store.getState().syncOps.get(id)), "draftNotSynced");
+  assertRule(!opIds.some((id) => state.syncOps.get(id)), "draftNotSynced");
 }
 
 /** Runs the server's checks on the phone's own rows, so that most refusals need no network. */

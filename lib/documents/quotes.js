@@ -5,11 +5,18 @@ import {
 } from "../../functions/domain/deposits.js";
 import { getDocumentKind, isIssued } from "../../functions/domain/documentKind.js";
 import { assertRule, BusinessRuleError } from "../../functions/domain/errors.js";
+import { isReplaced } from "../../functions/domain/status.js";
 import { calculateTotals } from "../../functions/domain/totals.js";
 import { applyVatTreatment } from "../../functions/domain/vatTreatment.js";
 import { getFormatters } from "../i18n/formatters.js";
 import { runTransaction } from "../store/transaction.js";
-import { copyContent, selectCurrentVatTreatment, writeDraft } from "./drafts.js";
+import {
+  buildFlatRateLine,
+  copyContent,
+  copyOrderDetails,
+  selectCurrentVatTreatment,
+  writeDraft,
+} from "./drafts.js";
 
 /** Returns an accepted quote that has no live final invoice, with the invoices made from it. */
 function getOpenQuote(state, quoteId) {
@@ -20,14 +27,11 @@ function getOpenQuote(state, quoteId) {
 }
 
 function buildInvoiceFields(quote) {
-  const { purchaseOrder, serviceDate, serviceEndDate } = quote;
   return {
     ...copyContent(quote),
+    ...copyOrderDetails(quote),
     type: "invoice",
     sourceQuoteId: quote.id,
-    purchaseOrder,
-    serviceDate,
-    serviceEndDate,
   };
 }
 
@@ -38,21 +42,29 @@ export function getNextFinalInvoiceId(quoteId, quoteInvoices) {
 }
 
 /**
- * Records the client's `outcome` ("accepted" or "rejected") with any other decision `fields`.
- * Accepting turns a prospect into a client.
+ * Records the client's `outcome` ("accepted" or "rejected") and replaces any earlier decision,
+ * signature included. Accepting turns a prospect into a client.
  */
-export function decideQuote(context, { quoteId, outcome, ...fields }) {
+export function decideQuote(context, { quoteId, outcome, signerName = null, signature = null }) {
   return runTransaction(context, (transaction) => {
-    const { documents, contacts } = transaction.state;
+    const { documents, contacts, quoteDecisions } = transaction.state;
     const quote = documents.get(quoteId);
     assertRule(quote?.type === "quote" && isIssued(quote), "quoteNotIssued");
+    const revisions = documents.findRows("revisedQuoteId", quoteId);
+    assertRule(!isReplaced(quoteDecisions.get(quoteId), revisions), "quoteReplaced");
     if (outcome !== "accepted") {
       assertRule(documents.findRows("sourceQuoteId", quoteId).length === 0, "quoteHasInvoices");
     } else if (contacts.get(quote.contactId)) {
       transaction.save("contacts", { id: quote.contactId, kind: "client" });
     }
     const date = transaction.getToday();
-    return transaction.save("quoteDecisions", { ...fields, id: quoteId, outcome, date });
+    return transaction.save("quoteDecisions", {
+      id: quoteId,
+      outcome,
+      date,
+      signerName,
+      signature,
+    });
   });
 }
 
@@ -63,15 +75,8 @@ function buildDepositLines(state, quoteId, depositPct) {
   const deductions = buildDeductions(quoteInvoices);
   const bases = calculateDepositBases(calculateTotals(quoteLines), deductions, depositPct);
   const percentage = getFormatters("fr").formatPercentage(depositPct);
-  return bases.map(({ vatRate, baseCents }, index) => ({
-    id: `deposit-${index}`,
-    description: `Acompte de ${percentage} sur le devis ${quote.number}`,
-    qty: 1,
-    unit: "flatRate",
-    unitPriceCents: baseCents,
-    vatRate,
-    discountPct: 0,
-  }));
+  const description = `Acompte de ${percentage} sur le devis ${quote.number}`;
+  return bases.map((amount) => buildFlatRateLine(description, amount));
 }
 
 /** Returns the total of the deposit invoice that `depositPct` would give, or null if refused. */

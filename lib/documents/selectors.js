@@ -4,6 +4,7 @@ import { groupItems, sortAscending, sortDescending } from "../collections.js";
 import { getContactSearchText } from "../contacts/selectors.js";
 import { createMatcher } from "../search.js";
 import { createSelector } from "../store/createSelector.js";
+import { getReplacementId } from "./replacements.js";
 import { selectBalanceCents, selectDocumentStatus, STATUS_TABLES } from "./summaries.js";
 
 const UNPAID_STATUSES = ["overdue", "partially_paid", "sent"];
@@ -98,12 +99,14 @@ export function selectQuotesToInvoice(state, today) {
   return sortDocuments(selectByStatus(state, "quote", "toInvoice", today));
 }
 
-/** Returns the quote, invoices and credit notes that belong with `document`. */
+/** Returns the quote, invoices, credit notes and replacement that belong with `document`. */
 export function selectRelatedDocuments({ documents }, document) {
   const quoteId = document.sourceQuoteId ?? document.id;
   const related = new Set([
     documents.get(quoteId),
     documents.get(document.creditedInvoiceId),
+    documents.get(document.revisedQuoteId),
+    documents.get(getReplacementId(document.id)),
     ...documents.findRows("sourceQuoteId", quoteId),
     ...documents.findRows("creditedInvoiceId", document.id),
   ]);

@@ -8,7 +8,11 @@ export const STATUS_TABLES = ["documents", "quoteDecisions", "payments"];
 
 export function selectDocumentStatus({ documents, quoteDecisions, payments }, document, today) {
   if (document.type === "quote") {
-    return getDocumentStatus(document, { decision: quoteDecisions.get(document.id), today });
+    return getDocumentStatus(document, {
+      decision: quoteDecisions.get(document.id),
+      revisions: documents.findRows("revisedQuoteId", document.id),
+      today,
+    });
   }
   return getDocumentStatus(document, {
     payments: payments.findRows("documentId", document.id),
@@ -28,6 +32,12 @@ export function selectBalanceCents({ documents, payments }, invoice) {
 /** Tells whether `document` is an issued invoice that can receive payments. */
 export function isPayable(document) {
   return document.type === "invoice" && isIssued(document) && !document.creditedInvoiceId;
+}
+
+/** A French public body receives issued invoices and credit notes only through Chorus Pro. */
+export function requiresChorusPro({ type, snapshot }) {
+  const client = snapshot?.client;
+  return type === "invoice" && client?.category === "publicBody" && client.address.country === "FR";
 }
 
 /** Returns a document with what lists and headers show about it, or undefined. */

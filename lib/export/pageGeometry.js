@@ -5,6 +5,7 @@ export const MARGIN_POINTS = { top: 36, right: 40, bottom: 36, left: 40 };
 export const CONTENT_WIDTH_PX = 686;
 export const CONTENT_HEIGHT_PX = 950;
 export const VIEWPORT_WIDTH_PX = 818;
+export const VIEWPORT_HEIGHT_PX = CONTENT_HEIGHT_PX + VIEWPORT_WIDTH_PX - CONTENT_WIDTH_PX;
 
 const { top, right, bottom, left } = MARGIN_POINTS;
 
@@ -13,7 +14,7 @@ export const PAGE_CSS = `
 @page { size: A4; margin: ${top}pt ${right}pt ${bottom}pt ${left}pt; }
 * { box-sizing: border-box; margin: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { font: 12px/16px Helvetica, Arial, sans-serif; color: #15202B; font-variant-ligatures: none; }
+body { font: 12px/16px Helvetica, Arial, sans-serif; color: #15202B; font-variant-ligatures: none; tab-size: 4; }
 .page { width: ${CONTENT_WIDTH_PX}px; min-height: ${CONTENT_HEIGHT_PX}px; position: relative; }
 .page + .page { page-break-before: always; }
 @media screen {

@@ -2,6 +2,10 @@ import { randomUUID } from "node:crypto";
 
 import { selectToday } from "../../lib/business/selectors.js";
 import { saveContact } from "../../lib/contacts/commands.js";
+import {
+  createCreditNoteDraft,
+  createItemizedCreditNoteDraft,
+} from "../../lib/documents/creditNotes.js";
 import { saveDraft } from "../../lib/documents/drafts.js";
 import { issueDocument } from "../../lib/documents/issue.js";
 import { convertQuote, createDepositDraft, decideQuote } from "../../lib/documents/quotes.js";
@@ -27,6 +31,20 @@ export const EXAMPLE_LINES = [
   buildLine(40000, { qty: 3 }),
   buildLine(25000, { description: "Rapport de synthèse", unit: "flatRate" }),
 ];
+
+const LONG_DESCRIPTION =
+  "Levé des limites, des bornes et des réseaux apparents, rattaché au système légal et contrôlé sur deux points connus. ".repeat(
+    20,
+  );
+
+/** 60 lines, named "Parcelle P001" to "Parcelle P060". The 18th has 2,000 characters. */
+export const LONG_INVOICE_LINES = Array.from({ length: 60 }, (_, index) => {
+  const title = `Parcelle P${String(index + 1).padStart(3, "0")}`;
+  const description = index === 17 ? `${title}\n${LONG_DESCRIPTION}`.slice(0, 2000) : title;
+  return buildLine(6500, { description, qty: 1 + (index % 4) / 2, unit: "hour" });
+});
+
+export const BANK_DETAILS = { iban: "FR7630006000011234567890189", bic: "AGRIFRPP" };
 
 export function getToday({ store, services }) {
   return selectToday(store.getState(), services.clock.getNow());
@@ -84,14 +102,18 @@ export async function createExampleFinalInvoice(context) {
 }
 
 export async function issueCreditNote(context, invoice, lines) {
-  const { id: creditedInvoiceId, contactId, sourceQuoteId, vatTreatment } = invoice;
-  return createSentInvoice(context, {
-    creditedInvoiceId,
-    contactId,
-    sourceQuoteId,
-    vatTreatment,
-    lines,
-  });
+  const { id } = await createItemizedCreditNoteDraft(context, { invoiceId: invoice.id });
+  return issueDocument(context, await saveDraft(context, { id, lines }));
+}
+
+/** Credits `{ vatRate, baseCents }` amounts, as the credit note sheet does. */
+export async function issuePartialCreditNote(context, invoice, amounts, reason) {
+  const draft = await createCreditNoteDraft(context, { invoiceId: invoice.id, amounts, reason });
+  return issueDocument(context, draft);
+}
+
+export async function issueFullCreditNote(context, invoice) {
+  return issueDocument(context, await createCreditNoteDraft(context, { invoiceId: invoice.id }));
 }
 
 export function payInvoice(context, invoice, amountCents, fields) {

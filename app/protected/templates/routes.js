@@ -1,2 +1,4 @@
-// SKELETON
-export const TEMPLATE_SCREENS = {};
+import TemplateEditorScreen from "./template-editor.jsx";
+import TemplateListScreen from "./template-list.jsx";
+
+export const TEMPLATE_SCREENS = { Templates: TemplateListScreen, Template: TemplateEditorScreen };

@@ -1,5 +1,4 @@
 import { getContactName } from "../../../functions/domain/parties.js";
-import { useI18n } from "../../../hooks/useI18n.js";
 import { useStore } from "../../../hooks/useStore.js";
 import { selectRecentContacts } from "../../../lib/documents/selectors.js";
 import { selectRow } from "../../../lib/store/selectors.js";
@@ -7,7 +6,7 @@ import ContactField from "../../contacts/ContactField.jsx";
 import Card from "../../ui/Card.jsx";
 import Pill from "../../ui/Pill.jsx";
 import PillRow from "../../ui/PillRow.jsx";
-import ValueRow from "../../ui/ValueRow.jsx";
+import ClientLink from "../ClientLink.jsx";
 
 function RecentContacts({ onSelect }) {
   const contacts = useStore(selectRecentContacts);
@@ -27,12 +26,11 @@ function RecentContacts({ onSelect }) {
 
 /** `isFixed` applies to a draft that takes its client from another document. */
 export default function ClientCard({ field, isFixed }) {
-  const { t } = useI18n();
   const contact = useStore(selectRow, "contacts", field.value);
   return (
     <Card>
       {isFixed && contact ? (
-        <ValueRow label={t("contacts.kinds.client")} value={getContactName(contact)} />
+        <ClientLink contactId={contact.id} name={getContactName(contact)} />
       ) : (
         <ContactField {...field} />
       )}

@@ -14,8 +14,10 @@ import Button from "../../ui/Button.jsx";
 import Columns from "../../ui/Columns.jsx";
 import FormBody from "../../ui/FormBody.jsx";
 import IconButton from "../../ui/IconButton.jsx";
+import Section from "../../ui/Section.jsx";
 import StackHeader from "../../ui/StackHeader.jsx";
 import RelatedDocuments from "../RelatedDocuments.jsx";
+import BankDetailsPrompt from "./BankDetailsPrompt.jsx";
 import ClientCard from "./ClientCard.jsx";
 import DraftActions from "./DraftActions.jsx";
 import LineList from "./LineList.jsx";
@@ -96,16 +98,19 @@ export default function DraftEditor({
       >
         <ClientCard
           field={terms.getField("contactId")}
-          isFixed={kind !== "quote" && kind !== "invoice"}
+          isFixed={!["quote", "invoice"].includes(kind) || Boolean(initialDraft.revisedQuoteId)}
         />
-        <LineList
-          initialDraft={initialDraft}
-          vatTreatment={vatTreatment}
-          hasClient={terms.values.contactId !== null}
-          isSubmitted={isSubmitted}
-          onChange={updateDraft}
-        />
+        <Section title={t("documents.lines")}>
+          <LineList
+            initialDraft={initialDraft}
+            vatTreatment={vatTreatment}
+            hasClient={terms.values.contactId !== null}
+            isSubmitted={isSubmitted}
+            onChange={updateDraft}
+          />
+        </Section>
         <TermsFields form={terms} kind={kind} vatTreatment={vatTreatment} today={today} />
+        {kind !== "quote" && kind !== "creditNote" && <BankDetailsPrompt />}
         <RelatedDocuments document={initialDraft} today={today} />
         <DraftActions
           documentId={documentId}

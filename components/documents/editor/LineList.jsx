@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { memo, useCallback, useState } from "react";
 
 import { assertRule } from "../../../functions/domain/errors.js";
 import { MAX_LINE_COUNT } from "../../../functions/domain/limits.js";
@@ -12,11 +12,11 @@ import { selectCurrentDeductions } from "../../../lib/documents/drafts.js";
 import { createLineSuggester } from "../../../lib/documents/lineSuggestions.js";
 import { useAccount } from "../../../providers/AccountProvider.jsx";
 import Button from "../../ui/Button.jsx";
-import Section from "../../ui/Section.jsx";
 import TotalsCard from "../TotalsCard.jsx";
 import LineEditor from "./LineEditor.jsx";
 
 const MemoizedLineEditor = memo(LineEditor);
+const MemoizedButton = memo(Button);
 
 /** The lines of a draft and their live totals. An empty draft's line is focused once it has a client. */
 export default function LineList({ initialDraft, vatTreatment, hasClient, isSubmitted, onChange }) {
@@ -30,13 +30,14 @@ export default function LineList({ initialDraft, vatTreatment, hasClient, isSubm
   const focusedLineId = addedLineId ?? (hasClient ? initialBlankLineId : null);
   const lines = applyVatTreatment(parseLines(lineValues), vatTreatment);
 
-  function handleAddLine() {
-    assertRule(lineValues.length < MAX_LINE_COUNT, "tooManyLines", { max: MAX_LINE_COUNT });
+  const isFull = lineValues.length >= MAX_LINE_COUNT;
+  const handleAddLine = useCallback(() => {
+    assertRule(!isFull, "tooManyLines", { max: MAX_LINE_COUNT });
     setAddedLineId(actions.addLine());
-  }
+  }, [actions, isFull]);
 
   return (
-    <Section title={t("documents.lines")}>
+    <>
       {lineValues.map((values, index) => (
         <MemoizedLineEditor
           key={values.id}
@@ -49,7 +50,7 @@ export default function LineList({ initialDraft, vatTreatment, hasClient, isSubm
           suggestLines={suggestLines}
         />
       ))}
-      <Button
+      <MemoizedButton
         variant="outline"
         icon="plus"
         label={t("documents.line.add")}
@@ -60,6 +61,6 @@ export default function LineList({ initialDraft, vatTreatment, hasClient, isSubm
         deductions={deductions}
         vatTreatment={vatTreatment}
       />
-    </Section>
+    </>
   );
 }

@@ -3,6 +3,7 @@ import { listVatTreatments } from "../../../functions/domain/vatTreatment.js";
 import { useI18n } from "../../../hooks/useI18n.js";
 import { useStore } from "../../../hooks/useStore.js";
 import { selectBusiness } from "../../../lib/business/selectors.js";
+import TemplateField from "../../templates/TemplateField.jsx";
 import Card from "../../ui/Card.jsx";
 import ChoiceField from "../../ui/ChoiceField.jsx";
 import Columns from "../../ui/Columns.jsx";
@@ -18,7 +19,10 @@ const COLLAPSED_FIELDS = ["serviceEndDate", "purchaseOrder", "deliveryAddress"];
 export default function TermsFields({ form, kind, vatTreatment, today }) {
   const { t, buildOptions } = useI18n();
   const business = useStore(selectBusiness);
-  const vatTreatments = kind === "creditNote" ? [] : listVatTreatments(business, form.contact);
+  const vatTreatments =
+    kind === "creditNote"
+      ? []
+      : listVatTreatments(business, form.contact, form.values.operationType);
   const isQuote = kind === "quote";
   const isPublicBody = form.contact?.category === "publicBody";
   const isServiceDateDefaulted = kind === "invoice" || kind === "finalInvoice";
@@ -59,6 +63,7 @@ export default function TermsFields({ form, kind, vatTreatment, today }) {
             options={buildOptions("documents.vatTreatments", vatTreatments)}
           />
         )}
+        <TemplateField {...form.getField("templateId")} />
         <TextField type="multiline" hint={t("documents.notesHint")} {...getField("notes")} />
         <Disclosure
           label={t("common.moreOptions")}

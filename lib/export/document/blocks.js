@@ -1,87 +1,90 @@
-import { isVatCharged } from "../../../functions/domain/vatTreatment.js";
-import { chunkItems } from "../../collections.js";
+import { SIGNATURE_STROKE_WIDTH, SIGNATURE_VIEW_BOX } from "../../documents/signature.js";
 import { getFormatters } from "../../i18n/formatters.js";
 import { markup } from "../html.js";
 import { CONTENT_WIDTH_PX } from "../pageGeometry.js";
-import { estimateHeightPx, LINE_HEIGHT_PX, wrapText } from "../pagination.js";
-import { listClientParagraphs, listDetailParagraphs, listSellerParagraphs } from "./content.js";
+import { buildSplittableBlock, estimateHeightPx, wrapText } from "../pagination.js";
+import { listBankParagraphs, listPaymentParagraphs, listTotalRows } from "./content.js";
+import { renderTransferQrCode } from "./transferQrCode.js";
 
-// A block is `{ html, heightPx }` and is never split across pages. Heights mirror styles.js.
+// A block is `{ html, heightPx }`, or null when it has no content. These sizes mirror styles.js.
 
-const COLUMN_TEXT_WIDTH_PX = 300;
-const HEADER_SPACING_PX = 104;
+export const COLUMN_TEXT_WIDTH_PX = 300;
+
+const BLOCK_MARGIN_PX = 16;
+const HEADING_HEIGHT_PX = 20;
+const PANEL_PADDING_PX = { horizontal: 32, vertical: 24 };
 const TOTAL_ROW_HEIGHT_PX = 24;
-const BLOCK_SPACING_PX = 36;
-const SIGNATURE_HEIGHT_PX = 126;
-const MAX_TEXT_LINES_PER_BLOCK = 20;
+const GRAND_TOTAL_HEIGHT_PX = 44;
+const BANK_MARGIN_PX = 8;
+const QR_CODE_PX = { width: 132, height: 132 };
+const SIGNATURE_HEIGHT_PX = 106;
 
-const { formatAmount, formatPercentage } = getFormatters("fr");
+const PANEL_HEIGHT_PX = BLOCK_MARGIN_PX + PANEL_PADDING_PX.vertical;
 
-function renderParagraphs(paragraphs) {
+const { formatAmount, formatNumericDate } = getFormatters("fr");
+
+export function renderParagraphs(paragraphs) {
   return paragraphs.map((paragraph) => markup`<p class="text">${paragraph}</p>`);
 }
 
-function listTotalRows({ vatTreatment, vatBreakdown, vatCents, totalExclTaxCents }) {
-  if (!isVatCharged(vatTreatment) && vatCents === 0) return [["Total HT", totalExclTaxCents]];
-  const vatRows = vatBreakdown
-    .filter(({ vatRate }) => vatRate > 0)
-    .map((entry) => [
-      `TVA ${formatPercentage(entry.vatRate)} sur ${formatAmount(entry.baseCents)}`,
-      entry.vatCents,
-    ]);
-  return [["Total HT", totalExclTaxCents], ...vatRows];
-}
-
-function getGrandTotalLabel({ vatTreatment, type, creditedInvoiceId }) {
-  if (isVatCharged(vatTreatment)) return "Total TTC";
-  return type === "quote" || creditedInvoiceId ? "Total net" : "Net à payer";
-}
-
-export function buildHeaderBlock(document, { title, number }) {
-  const seller = listSellerParagraphs(document.snapshot);
-  const client = listClientParagraphs(document.snapshot);
-  const details = listDetailParagraphs(document);
-  const [sellerPx, clientPx, detailsPx] = [seller, client, details].map((paragraphs) =>
-    estimateHeightPx(paragraphs, COLUMN_TEXT_WIDTH_PX),
-  );
-  return {
-    heightPx: sellerPx + Math.max(clientPx, detailsPx) + HEADER_SPACING_PX,
-    html: markup`<div class="columns">
-      <div class="party">${renderParagraphs(seller)}</div>
-      <div class="title"><h1>${title}</h1><p>${number}</p></div></div>
-      <div class="columns">
-      <div class="details"><h2>Détails</h2>${renderParagraphs(details)}</div>
-      <div class="party client"><h2>Client</h2>${renderParagraphs(client)}</div></div>`,
-  };
-}
-
 export function buildTotalsBlock(document) {
-  const rows = listTotalRows(document);
-  const { vat } = document.snapshot.mentions;
+  const rows = listTotalRows(document).map(
+    ([label, cents]) => markup`<div><span>${label}</span><span>${formatAmount(cents)}</span></div>`,
+  );
+  const mentions = document.snapshot.mentions.vat;
+  const rowsHeightPx = (rows.length - 1) * TOTAL_ROW_HEIGHT_PX + GRAND_TOTAL_HEIGHT_PX;
   return {
-    heightPx: (rows.length + vat.length + 1) * TOTAL_ROW_HEIGHT_PX + BLOCK_SPACING_PX,
-    html: markup`<div class="totals">
-      ${rows.map(([label, cents]) => markup`<div><span>${label}</span><span>${formatAmount(cents)}</span></div>`)}
-      <div class="grand-total"><span>${getGrandTotalLabel(document)}</span>
-      <span>${formatAmount(document.totalInclTaxCents)}</span></div>
-      ${renderParagraphs(vat)}</div>`,
+    heightPx:
+      BLOCK_MARGIN_PX + Math.max(rowsHeightPx, estimateHeightPx(mentions, COLUMN_TEXT_WIDTH_PX)),
+    html: markup`<div class="block columns">
+      <div class="vat-mentions">${renderParagraphs(mentions)}</div>
+      <div class="totals">${rows}</div></div>`,
   };
 }
 
-/** Returns the blocks of a full-width section, or none when it has no text. */
-export function buildTextBlocks(heading, paragraphs) {
-  const textLines = wrapText(paragraphs.join("\n"), CONTENT_WIDTH_PX);
-  return chunkItems(textLines, MAX_TEXT_LINES_PER_BLOCK).map((chunk, index) => ({
-    heightPx: chunk.length * LINE_HEIGHT_PX + BLOCK_SPACING_PX,
-    html: markup`<div class="section">${index === 0 && heading && markup`<h2>${heading}</h2>`}
-      <p class="text">${chunk.join("")}</p></div>`,
-  }));
+export function buildPaymentBlock(document) {
+  const terms = listPaymentParagraphs(document);
+  if (terms.length === 0) return null;
+  const bankDetails = listBankParagraphs(document);
+  const qrCode = renderTransferQrCode(document);
+  const { width, height } = qrCode ? QR_CODE_PX : { width: 0, height: 0 };
+  const textWidthPx = CONTENT_WIDTH_PX - PANEL_PADDING_PX.horizontal - width;
+  const textHeightPx =
+    HEADING_HEIGHT_PX + BANK_MARGIN_PX + estimateHeightPx([...terms, ...bankDetails], textWidthPx);
+  return {
+    heightPx: PANEL_HEIGHT_PX + Math.max(textHeightPx, height),
+    html: markup`<div class="block panel payment"><div><h2>Règlement</h2>
+      ${bankDetails.length > 0 && markup`<div class="bank">${renderParagraphs(bankDetails)}</div>`}
+      <div class="terms">${renderParagraphs(terms)}</div></div>
+      ${qrCode && markup`<figure>${qrCode}<figcaption class="label">Scannez pour payer</figcaption></figure>`}
+      </div>`,
+  };
 }
 
-export function buildSignatureBlock() {
+/** Returns a full-width text under an optional `heading`. It can continue on the next page. */
+export function buildTextBlock(paragraphs, { heading, className }) {
+  const textLines = wrapText(paragraphs.join("\n"), CONTENT_WIDTH_PX);
+  if (textLines.length === 0) return null;
+  return buildSplittableBlock(textLines, {
+    paddingPx: BLOCK_MARGIN_PX,
+    leadPx: heading ? HEADING_HEIGHT_PX : 0,
+    render: (text, isFirstPart) => markup`<div class="${className}">
+      ${isFirstPart && heading && markup`<h2>${heading}</h2>`}<p class="text">${text}</p></div>`,
+  });
+}
+
+/** The box is left blank for a pen unless the quote's `decision` has a signature. */
+export function buildSignatureBlock(decision) {
+  const signature = decision?.signature;
+  const caption = signature
+    ? `Signé par ${decision.signerName} le ${formatNumericDate(decision.date)}`
+    : "Nom, date et signature du client";
+  const captionHeightPx = estimateHeightPx([caption], COLUMN_TEXT_WIDTH_PX);
   return {
-    heightPx: SIGNATURE_HEIGHT_PX,
-    html: markup`<div class="signature"><strong>Bon pour accord</strong>
-      <p>Nom, date et signature du client</p></div>`,
+    heightPx: PANEL_HEIGHT_PX + SIGNATURE_HEIGHT_PX + captionHeightPx,
+    html: markup`<div class="block signature"><strong>Bon pour accord</strong>
+      <p class="text label">${caption}</p><svg viewBox="${SIGNATURE_VIEW_BOX}">
+      ${signature && markup`<path d="${signature}" stroke-width="${SIGNATURE_STROKE_WIDTH}"/>`}
+      </svg></div>`,
   };
 }

@@ -1,5 +1,8 @@
+import { friendlyFormatIBAN } from "ibantools";
+
 import { getDocumentKind } from "../../../functions/domain/documentKind.js";
 import { getContactName, isSiret } from "../../../functions/domain/parties.js";
+import { isVatCharged } from "../../../functions/domain/vatTreatment.js";
 import { calculateAdvanceCents } from "../../documents/advance.js";
 import { getCountryName } from "../../i18n/countries.js";
 import { getFormatters } from "../../i18n/formatters.js";
@@ -17,11 +20,12 @@ function describeCompanyId(companyId) {
   return companyId && `${isSiret(companyId) ? "SIRET" : "SIREN"} ${companyId}`;
 }
 
-function describeServiceDate({ serviceDate, serviceEndDate }) {
-  if (!serviceDate) return null;
+function buildServiceDateFact({ serviceDate, serviceEndDate, operationType }) {
   const start = formatNumericDate(serviceDate);
-  if (!serviceEndDate || serviceEndDate === serviceDate) return `Date d’exécution : ${start}`;
-  return `Exécution : du ${start} au ${formatNumericDate(serviceEndDate)}`;
+  if (serviceEndDate && serviceEndDate !== serviceDate) {
+    return ["Période", `du ${start} au ${formatNumericDate(serviceEndDate)}`];
+  }
+  return [operationType === "goods" ? "Date de livraison" : "Date d’exécution", start];
 }
 
 function describeAdvance(document) {
@@ -35,14 +39,28 @@ export function describeReference({ number, issueDate }) {
   return number ? `${number} du ${formatNumericDate(issueDate)}` : "(brouillon)";
 }
 
+export function describeDeduction(deduction) {
+  const label = deduction.isCreditNote ? "Déjà crédité : avoir" : "Acompte déduit : facture";
+  return `${label} ${describeReference(deduction)}`;
+}
+
+/** A sole proprietor's name is followed by "EI". */
+export function formatLegalName({ legalForm, legalName }) {
+  return legalForm === "EI" ? `${legalName.replace(/^EI | EI$/, "")} EI` : legalName;
+}
+
+export function describeShareCapital({ legalForm, shareCapitalCents }) {
+  return legalForm === "EI"
+    ? null
+    : `${legalForm} au capital de ${formatAmount(shareCapitalCents)}`;
+}
+
 /** The first paragraph is the name that heads the document. */
 export function listSellerParagraphs({ seller, client }) {
-  const isSoleProprietor = seller.legalForm === "EI";
   return [
     seller.tradeName,
-    isSoleProprietor ? `${seller.legalName.replace(/^EI | EI$/, "")} EI` : seller.legalName,
-    !isSoleProprietor &&
-      `${seller.legalForm} au capital de ${formatAmount(seller.shareCapitalCents)}`,
+    formatLegalName(seller),
+    describeShareCapital(seller),
     ...listAddressParagraphs(seller.address, client.address.country !== seller.address.country),
     describeCompanyId(seller.companyId) || "SIRET en cours d'attribution",
     seller.rcsCity && `RCS ${seller.rcsCity}`,
@@ -63,18 +81,27 @@ export function listClientParagraphs({ seller, client }) {
   ].filter(Boolean);
 }
 
-export function listDetailParagraphs(document) {
-  const { sourceQuote, creditedInvoice, client } = document.snapshot;
+/** Returns the `[label, value]` pairs of the dates and of the nature of the sale. */
+export function listKeyFacts(document) {
+  const { issueDate, validUntil, dueDate, serviceDate, operationType } = document;
+  return [
+    ["Date d’émission", formatNumericDate(issueDate)],
+    validUntil && ["Valable jusqu’au", formatNumericDate(validUntil)],
+    dueDate && ["Échéance", formatNumericDate(dueDate)],
+    serviceDate && buildServiceDateFact(document),
+    ["Nature", OPERATION_LABELS[operationType]],
+  ].filter(Boolean);
+}
+
+export function listReferenceParagraphs({ snapshot, purchaseOrder, deliveryAddress }) {
+  const { sourceQuote, creditedInvoice, revisedQuote, client } = snapshot;
   const orderLabel = client.category === "publicBody" ? "N° d’engagement" : "Bon de commande";
   return [
-    `Date d’émission : ${formatNumericDate(document.issueDate)}`,
-    document.validUntil && `Valable jusqu’au ${formatNumericDate(document.validUntil)}`,
-    describeServiceDate(document),
     creditedInvoice && `Avoir sur la facture ${describeReference(creditedInvoice)}`,
+    revisedQuote && `Annule et remplace le devis ${describeReference(revisedQuote)}`,
     sourceQuote && `Devis ${describeReference(sourceQuote)}`,
-    document.purchaseOrder && `${orderLabel} : ${document.purchaseOrder}`,
-    OPERATION_LABELS[document.operationType],
-    document.deliveryAddress && `Livraison : ${document.deliveryAddress}`,
+    purchaseOrder && `${orderLabel} : ${purchaseOrder}`,
+    deliveryAddress && `Livraison : ${deliveryAddress}`,
   ].filter(Boolean);
 }
 
@@ -89,10 +116,44 @@ export function listPaymentParagraphs(document) {
   ].filter(Boolean);
 }
 
+/** A quote prints the bank details only when it asks for a deposit. */
+export function listBankParagraphs({ type, number, depositPct, totalInclTaxCents, snapshot }) {
+  const { legalName, iban, bic } = snapshot.seller;
+  if (!iban || totalInclTaxCents <= 0 || (type === "quote" && !depositPct)) return [];
+  return [
+    `Par virement à ${legalName}`,
+    `IBAN ${friendlyFormatIBAN(iban)}${bic ? ` · BIC ${bic}` : ""}`,
+    number && `Référence à indiquer : ${number}`,
+  ].filter(Boolean);
+}
+
+/** An invoice without VAT still shows the VAT of a deposit that it deducts. */
+export function hasVat({ vatTreatment, vatBreakdown }) {
+  return isVatCharged(vatTreatment) || vatBreakdown.some(({ vatRate }) => vatRate > 0);
+}
+
+/** Returns `[label, amountCents]` rows. The last is the grand total. */
+export function listTotalRows(document) {
+  const { type, creditedInvoiceId, vatBreakdown, totalExclTaxCents, totalInclTaxCents } = document;
+  const vatRows = vatBreakdown
+    .filter(({ vatRate }) => vatRate > 0)
+    .map(({ vatRate, baseCents, vatCents }) => [
+      `TVA ${formatPercentage(vatRate)} sur ${formatAmount(baseCents)}`,
+      vatCents,
+    ]);
+  const netLabel = type === "quote" || creditedInvoiceId ? "Total net" : "Net à payer";
+  return [
+    ["Total HT", totalExclTaxCents],
+    ...vatRows,
+    [hasVat(document) ? "Total TTC" : netLabel, totalInclTaxCents],
+  ];
+}
+
 export function listFooterParagraphs({ seller, template }) {
   return [
     seller.insurance && `Assurance professionnelle : ${seller.insurance}`,
-    seller.trainingNumber && `Déclaration d’activité de formation n° ${seller.trainingNumber}`,
+    seller.trainingNumber &&
+      `Déclaration d’activité de formation n° ${seller.trainingNumber}. Cet enregistrement ne vaut pas agrément de l’État.`,
     template.footerText,
   ].filter(Boolean);
 }

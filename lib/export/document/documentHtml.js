@@ -1,19 +1,19 @@
 import { getDocumentKind, isIssued } from "../../../functions/domain/documentKind.js";
-import { chunkItems } from "../../collections.js";
 import { buildHtmlPage, markup } from "../html.js";
 import { CONTENT_HEIGHT_PX, VIEWPORT_WIDTH_PX } from "../pageGeometry.js";
+import { paginateBlocks } from "../pagination.js";
 import {
-  buildHeaderBlock,
+  buildPaymentBlock,
   buildSignatureBlock,
-  buildTextBlocks,
+  buildTextBlock,
   buildTotalsBlock,
 } from "./blocks.js";
-import { listFooterParagraphs, listPaymentParagraphs } from "./content.js";
+import { listFooterParagraphs } from "./content.js";
+import { buildHeaderBlock } from "./headerBlock.js";
 import { KIND_LABELS } from "./labels.js";
 import { buildLineTable, TABLE_HEADER_HEIGHT_PX } from "./lineTable.js";
-import { buildDocumentCss } from "./styles.js";
+import { buildDocumentCss, PAGE_FOOTER_HEIGHT_PX } from "./styles.js";
 
-const PAGE_FOOTER_HEIGHT_PX = 30;
 const PAGE_CAPACITY_PX = CONTENT_HEIGHT_PX - PAGE_FOOTER_HEIGHT_PX - TABLE_HEADER_HEIGHT_PX;
 
 /** Renders a page's blocks. Its table rows are consecutive and share one table. */
@@ -25,21 +25,21 @@ function renderBlocks(blocks, renderTable) {
   });
 }
 
-/** Returns the paginated HTML of a document that has a `snapshot`. It reads no other row. */
-export function buildDocumentHtml(document) {
+/** Returns the paginated HTML of a document that has a `snapshot`. `decision` is a quote's. */
+export function buildDocumentHtml(document, { logoDataUri, decision } = {}) {
   const title = KIND_LABELS[getDocumentKind(document)];
   const number = document.number ?? "Brouillon, sans valeur légale";
   const { rowBlocks, renderTable } = buildLineTable(document);
   const blocks = [
-    buildHeaderBlock(document, { title, number }),
+    buildHeaderBlock(document, { title, number, logoDataUri }),
     ...rowBlocks,
     buildTotalsBlock(document),
-    ...buildTextBlocks("Notes", [document.notes]),
-    ...buildTextBlocks("Règlement", listPaymentParagraphs(document)),
-    ...(document.type === "quote" ? [buildSignatureBlock()] : []),
-    ...buildTextBlocks(null, listFooterParagraphs(document.snapshot)),
+    buildTextBlock([document.notes], { heading: "Notes", className: "block" }),
+    buildPaymentBlock(document),
+    document.type === "quote" && buildSignatureBlock(decision),
+    buildTextBlock(listFooterParagraphs(document.snapshot), { className: "legal" }),
   ];
-  const pages = chunkItems(blocks, PAGE_CAPACITY_PX, (block) => block.heightPx);
+  const pages = paginateBlocks(blocks.filter(Boolean), PAGE_CAPACITY_PX);
 
   return buildHtmlPage({
     title: `${title} ${number}`,
@@ -49,7 +49,7 @@ export function buildDocumentHtml(document) {
       (pageBlocks, index) => markup`<section class="page">
         ${!isIssued(document) && markup`<div class="watermark">BROUILLON</div>`}
         ${renderBlocks(pageBlocks, renderTable)}
-        <div class="page-footer"><span>${title} · ${number}</span>
+        <div class="page-footer label"><span>${title} · ${number}</span>
         <span>Page ${index + 1}/${pages.length}</span></div></section>`,
     ),
   });

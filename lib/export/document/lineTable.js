@@ -1,86 +1,119 @@
-import { calculateLineCents, negateCents } from "../../../functions/domain/money.js";
-import { isVatCharged } from "../../../functions/domain/vatTreatment.js";
-import { chunkItems } from "../../collections.js";
-import { getFormatters } from "../../i18n/formatters.js";
+import { sumField } from "../../../functions/domain/money.js";
 import { markup } from "../html.js";
 import { CONTENT_WIDTH_PX } from "../pageGeometry.js";
-import { estimateHeightPx, LINE_HEIGHT_PX, wrapText } from "../pagination.js";
-import { describeReference } from "./content.js";
-import { getUnitLabel } from "./labels.js";
+import {
+  BOLD_WIDTH_RATIO,
+  buildSplittableBlock,
+  estimateHeightPx,
+  estimateWidthPx,
+  wrapText,
+} from "../pagination.js";
+import { hasVat } from "./content.js";
+import { listLineRows } from "./lineRows.js";
 
-export const TABLE_HEADER_HEIGHT_PX = 30;
+// These sizes mirror styles.js.
+export const TABLE_HEADER_HEIGHT_PX = 32;
+const CELL_PADDING_PX = 20;
 
-const CELL_PADDING_PX = 16;
-const ROW_PADDING_PX = 15;
+const COLUMN_LABELS = {
+  position: "N°",
+  description: "Désignation",
+  qty: "Qté",
+  unit: "Unité",
+  qtyWithUnit: "Quantité",
+  unitPrice: "Prix unit. HT",
+  discount: "Remise",
+  vatRate: "TVA",
+  amount: "Total HT",
+};
 
-// A longer description continues in a further row, which can start a new page.
-const MAX_TEXT_LINES_PER_ROW = 24;
+// A stacked layout prints a bold title, the pricing, then the rest of the description.
+const LAYOUTS = {
+  classic: {
+    columnKeys: ["description", "qtyWithUnit", "unitPrice", "discount", "vatRate", "amount"],
+    rowPaddingPx: 17,
+  },
+  compact: {
+    columnKeys: [
+      "position",
+      "description",
+      "qty",
+      "unit",
+      "unitPrice",
+      "discount",
+      "vatRate",
+      "amount",
+    ],
+    rowPaddingPx: 6,
+  },
+  detailed: { columnKeys: ["description", "vatRate", "amount"], rowPaddingPx: 23, isStacked: true },
+};
 
-const { formatAmount, formatNumber, formatPercentage } = getFormatters("fr");
+const MAX_TITLE_LENGTH = 160;
 
-function listFigureColumns({ lines, vatTreatment }) {
-  const hasDiscount = lines.some((line) => line.discountPct > 0);
-  return [
-    { key: "qty", label: "Quantité", widthPx: 84 },
-    { key: "unitPrice", label: "Prix unit. HT", widthPx: 104 },
-    hasDiscount && { key: "discount", label: "Remise", widthPx: 62 },
-    isVatCharged(vatTreatment) && { key: "vatRate", label: "TVA", widthPx: 52 },
-    { key: "amount", label: "Total HT", widthPx: 108 },
-  ].filter(Boolean);
+/** A figure never wraps, so its column is as wide as its longest text. */
+function measureColumnPx(key, rows) {
+  const texts = new Set([COLUMN_LABELS[key], ...rows.map((row) => row[key] ?? "")]);
+  const textWidthPx = Math.max(...Array.from(texts, estimateWidthPx));
+  return Math.ceil(textWidthPx * (key === "amount" ? BOLD_WIDTH_RATIO : 1)) + CELL_PADDING_PX;
 }
 
-function describeLine(line) {
-  return {
-    description: line.description,
-    qty: `${formatNumber(line.qty)} ${getUnitLabel(line.unit, line.qty)}`,
-    unitPrice: formatAmount(line.unitPriceCents),
-    discount: line.discountPct > 0 ? formatPercentage(line.discountPct) : "",
-    vatRate: formatPercentage(line.vatRate),
-    amount: formatAmount(calculateLineCents(line)),
-  };
+function listColumns(document, rows, columnKeys) {
+  const isHidden = { discount: !rows.some((row) => row.discount), vatRate: !hasVat(document) };
+  return columnKeys
+    .filter((key) => !isHidden[key])
+    .map((key) => ({ key, widthPx: key === "description" ? 0 : measureColumnPx(key, rows) }));
 }
 
-function describeDeduction(deduction) {
-  return deduction.vatBreakdown.map(({ vatRate, baseCents }) => ({
-    description: `Acompte déduit : facture ${describeReference(deduction)}`,
-    vatRate: formatPercentage(vatRate),
-    amount: formatAmount(negateCents(baseCents)),
-  }));
+/** The first paragraph of a description is its title, unless it is too long for one. */
+function splitTitle({ description, pricing }) {
+  const [firstParagraph, ...paragraphs] = description.split(/\r\n|[\r\n]/);
+  if (firstParagraph.length > MAX_TITLE_LENGTH) return { body: description, pricing };
+  return { title: firstParagraph, body: paragraphs.join("\n"), pricing };
 }
 
-function buildRowBlocks(cells, columns) {
-  const figuresWidthPx = columns.reduce((total, { widthPx }) => total + widthPx, 0);
-  const textLines = wrapText(
-    cells.description || " ",
-    CONTENT_WIDTH_PX - figuresWidthPx - CELL_PADDING_PX,
-  );
-  const qtyHeightPx = estimateHeightPx([cells.qty ?? ""], columns[0].widthPx - CELL_PADDING_PX);
-  return chunkItems(textLines, MAX_TEXT_LINES_PER_ROW).map((chunk, index) => {
-    const figures = columns.map(
-      ({ key }) => markup`<td class="figure">${index === 0 && cells[key]}</td>`,
-    );
-    return {
-      isTableRow: true,
-      heightPx: Math.max(chunk.length * LINE_HEIGHT_PX, qtyHeightPx) + ROW_PADDING_PX,
-      html: markup`<tr><td class="text">${chunk.join("")}</td>${figures}</tr>`,
-    };
+function buildRowBlock(row, columns, { rowPaddingPx, isStacked }) {
+  const textWidthPx = CONTENT_WIDTH_PX - sumField(columns, "widthPx") - CELL_PADDING_PX;
+  const {
+    title = "",
+    body,
+    pricing = "",
+  } = isStacked ? splitTitle(row) : { body: row.description || " " };
+
+  const lead = [
+    title && markup`<p class="text"><strong>${title}</strong></p>`,
+    pricing && markup`<p class="pricing">${pricing}</p>`,
+  ];
+
+  function renderCell(key, text, isFirstPart) {
+    if (key !== "description") return markup`<td class="figure">${isFirstPart && row[key]}</td>`;
+    return markup`<td>${isFirstPart && lead}<p class="text">${text}</p></td>`;
+  }
+
+  return buildSplittableBlock(wrapText(body, textWidthPx), {
+    isTableRow: true,
+    paddingPx: rowPaddingPx,
+    leadPx: estimateHeightPx([title, pricing].filter(Boolean), textWidthPx / BOLD_WIDTH_RATIO),
+    render: (text, isFirstPart) =>
+      markup`<tr>${columns.map(({ key }) => renderCell(key, text, isFirstPart))}</tr>`,
   });
 }
 
 /** Returns the table's row blocks, and a function that wraps one page's rows under the header. */
 export function buildLineTable(document) {
-  const columns = listFigureColumns(document);
-  const rows = [
-    ...document.lines.map(describeLine),
-    ...document.deductions.flatMap(describeDeduction),
-  ];
-  const headers = columns.map(
-    ({ label, widthPx }) => markup`<th class="figure" style="width:${widthPx}px">${label}</th>`,
+  const layoutName = document.snapshot.template.layout;
+  const layout = LAYOUTS[layoutName];
+  const rows = listLineRows(document);
+  const columns = listColumns(document, rows, layout.columnKeys);
+  const headers = columns.map(({ key, widthPx }) =>
+    key === "description"
+      ? markup`<th>${COLUMN_LABELS[key]}</th>`
+      : markup`<th class="figure" style="width:${widthPx}px">${COLUMN_LABELS[key]}</th>`,
   );
   return {
-    rowBlocks: rows.flatMap((cells) => buildRowBlocks(cells, columns)),
-    renderTable: (rowBlocks) => markup`<table class="lines">
-      <thead><tr><th>Désignation</th>${headers}</tr></thead>
-      <tbody>${rowBlocks.map((block) => block.html)}</tbody></table>`,
+    rowBlocks: rows.map((row) => buildRowBlock(row, columns, layout)),
+    renderTable: (rowBlocks) => markup`<div><table class="${layoutName}">
+      <thead><tr>${headers}</tr></thead>
+      <tbody>${rowBlocks.map((block) => block.html)}</tbody></table></div>`,
   };
 }

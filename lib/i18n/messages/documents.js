@@ -76,6 +76,11 @@ export const fr = {
   partlyPaid: "{{paidCents, amount}} reçus, reste {{balanceCents, amount}}",
   overpaidBy: "Trop-perçu de {{overpaidCents, amount}}",
   noClient: "Sans client",
+  openClient: "Fiche de {{name}}",
+  addIban: {
+    title: "Ajouter votre IBAN",
+    hint: "La facture portera vos coordonnées bancaires et un QR code de virement.",
+  },
   amountPaid: "Déjà payé",
   balance: "Reste à payer",
   overpaid: "Trop-perçu",
@@ -267,6 +272,11 @@ export const en = {
   partlyPaid: "{{paidCents, amount}} paid, {{balanceCents, amount}} due",
   overpaidBy: "{{overpaidCents, amount}} overpaid",
   noClient: "No client",
+  openClient: "Card of {{name}}",
+  addIban: {
+    title: "Add your IBAN",
+    hint: "The invoice will carry your bank details and a transfer QR code.",
+  },
   amountPaid: "Amount paid",
   balance: "Balance due",
   overpaid: "Overpaid",

@@ -16,6 +16,19 @@ export const fr = {
     other: "Autre",
   },
   kinds: { receipt: "Paiement reçu", refund: "Remboursement", reversal: "Contre-passation" },
+  refund: {
+    sheetTitle: "Noter un remboursement",
+    save: "Enregistrer le remboursement",
+    recorded: "Remboursement de {{amountCents, amount}} enregistré.",
+    balanceHint: "Trop-perçu : {{balanceCents, amount}}",
+  },
+  overpayment: {
+    message:
+      "Trop-perçu de {{overpaidCents, amount}}. Remboursez le client, ou contre-passez un paiement saisi par erreur.",
+    refund: "Rembourser",
+    reverse: "Contre-passer",
+    choose: "Quel paiement contre-passer ?",
+  },
   closedMonth: {
     title: "Ce mois est clos",
     message:
@@ -46,6 +59,19 @@ export const en = {
   method: "Payment method",
   methods: { transfer: "Transfer", card: "Card", cheque: "Cheque", cash: "Cash", other: "Other" },
   kinds: { receipt: "Payment received", refund: "Refund", reversal: "Reversal" },
+  refund: {
+    sheetTitle: "Record a refund",
+    save: "Save refund",
+    recorded: "Refund of {{amountCents, amount}} recorded.",
+    balanceHint: "Overpaid: {{balanceCents, amount}}",
+  },
+  overpayment: {
+    message:
+      "Overpaid by {{overpaidCents, amount}}. Refund the client, or reverse a payment entered by mistake.",
+    refund: "Refund",
+    reverse: "Reverse a payment",
+    choose: "Reverse which payment?",
+  },
   closedMonth: {
     title: "This month is closed",
     message:

@@ -1,4 +1,107 @@
-// SKELETON
-export const fr = {};
+export const fr = {
+  title: "Modèles",
+  field: "Modèle",
+  new: "Nouveau modèle",
+  defaultName: "Modèle {{position}}",
+  empty: {
+    title: "Des documents à vos couleurs",
+    message: "Ajoutez votre logo, votre couleur et un pied de page à vos devis et factures.",
+  },
+  name: "Nom du modèle",
+  logo: {
+    label: "Logo",
+    add: "Ajouter un logo",
+    replace: "Changer le logo",
+    remove: "Retirer le logo",
+  },
+  layout: "Présentation des lignes",
+  layouts: { classic: "Classique", compact: "Compacte", detailed: "Détaillée" },
+  layoutDescriptions: {
+    classic: "Tableau classique",
+    compact: "Lignes serrées et numérotées",
+    detailed: "Un titre et un texte par ligne",
+  },
+  accent: "Couleur",
+  colors: {
+    teal: "Bleu canard",
+    blue: "Bleu",
+    green: "Vert",
+    yellow: "Jaune",
+    terracotta: "Terre cuite",
+    plum: "Prune",
+    slate: "Ardoise",
+  },
+  customColor: "Autre couleur",
+  colorCode: "Code de la couleur",
+  colorCodeHint: "Une couleur claire est foncée dans les titres pour rester lisible.",
+  footer: "Pied de page",
+  footerHint: "S’ajoute aux mentions obligatoires, qui sont toujours imprimées.",
+  preview: "Aperçu du modèle",
+  default: "Par défaut",
+  makeDefault: "Modèle par défaut",
+  makeDefaultHint: "Les documents déjà émis ne changent pas.",
+  saved: "Modèle enregistré.",
+  delete: {
+    action: "Supprimer le modèle",
+    title: "Supprimer ce modèle ?",
+    message:
+      "Les documents émis gardent leur présentation. Les brouillons prendront le modèle par défaut.",
+    done: "Modèle supprimé.",
+  },
+  errors: {
+    invalidColor: "Saisissez un code comme #0B6477.",
+    logoNotUploaded:
+      "Le logo du modèle n’a pas pu être envoyé, et le document reste en brouillon. Réessayez, ou retirez le logo du modèle.",
+  },
+};
 
-export const en = {};
+export const en = {
+  title: "Templates",
+  field: "Template",
+  new: "New template",
+  defaultName: "Template {{position}}",
+  empty: {
+    title: "Documents in your colours",
+    message: "Add your logo, your colour and a footer to your quotes and invoices.",
+  },
+  name: "Template name",
+  logo: { label: "Logo", add: "Add a logo", replace: "Change the logo", remove: "Remove the logo" },
+  layout: "Line layout",
+  layouts: { classic: "Classic", compact: "Compact", detailed: "Detailed" },
+  layoutDescriptions: {
+    classic: "Classic table",
+    compact: "Tight, numbered lines",
+    detailed: "A title and a text per line",
+  },
+  accent: "Accent colour",
+  colors: {
+    teal: "Teal",
+    blue: "Blue",
+    green: "Green",
+    yellow: "Yellow",
+    terracotta: "Terracotta",
+    plum: "Plum",
+    slate: "Slate",
+  },
+  customColor: "Another colour",
+  colorCode: "Colour code",
+  colorCodeHint: "A light colour is darkened in headings to stay legible.",
+  footer: "Footer text",
+  footerHint: "Added to the mandatory wording, which is always printed.",
+  preview: "Template preview",
+  default: "Default",
+  makeDefault: "Default template",
+  makeDefaultHint: "Issued documents do not change.",
+  saved: "Template saved.",
+  delete: {
+    action: "Delete the template",
+    title: "Delete this template?",
+    message: "Issued documents keep their design. Drafts will take the default template.",
+    done: "Template deleted.",
+  },
+  errors: {
+    invalidColor: "Enter a code like #0B6477.",
+    logoNotUploaded:
+      "The template’s logo could not be uploaded, so the document stays a draft. Try again, or remove the logo from the template.",
+  },
+};

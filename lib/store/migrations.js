@@ -12,10 +12,10 @@ export function getSchemaVersion(migrations) {
 
 function applyMigration(migration, table, row) {
   if (table === "pendingIssues") return migration("documents", row);
-  if (table !== "syncOps" || row.op !== "upsert") return migration(table, row);
+  if (table !== "syncOps") return migration(table, row);
   return migration(table, {
     ...row,
-    payload: migration(row.table, row.payload),
+    payload: migration(row.op === "delete" ? "tombstones" : row.table, row.payload),
     linkedWrites: row.linkedWrites.map((write) => ({
       ...write,
       row: migration(write.table, write.row),

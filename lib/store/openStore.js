@@ -2,25 +2,30 @@ import pLimit from "p-limit";
 
 import { ServiceError } from "../errors.js";
 import { createObservable } from "../observable.js";
-import { MIGRATIONS } from "./migrations.js";
 import { createPersistence } from "./persistence.js";
 import { applyChanges } from "./table.js";
 
 function createBatch(state, changes) {
+  function addChange(table, id, row) {
+    if (typeof id !== "string") throw new TypeError(`${table} id must be a string, got ${id}`);
+    changes.push({ table, id, row });
+  }
+
   return {
     state,
-    put: (table, row) => void changes.push({ table, id: row.id, row }),
-    delete: (table, id) => void changes.push({ table, id, row: null }),
+    put: (table, row) => addChange(table, row.id, row),
+    delete: (table, id) => addChange(table, id, null),
   };
 }
 
 /** Loads the tables of the account `uid` from `storage`, replaying an interrupted commit. */
-export async function openStore({ storage, uid, migrations = MIGRATIONS }) {
+export async function openStore({ storage, uid, migrations }) {
   const persistence = createPersistence({ storage, uid, migrations });
-  const journal = await persistence.readJournal();
-  const observable = createObservable(applyChanges(await persistence.readTables(), journal));
+  const { state, journal, errors } = await persistence.readState();
+  if (errors.length > 0) throw errors[0];
+  const observable = createObservable(state);
   const runSerially = pLimit(1);
-  let pendingShards = persistence.encodeShards(observable.getState(), journal);
+  let pendingShards = persistence.encodeShards(state, journal);
   let isClosed = false;
 
   async function writePendingShards() {
@@ -33,12 +38,8 @@ export async function openStore({ storage, uid, migrations = MIGRATIONS }) {
     const nextState = applyChanges(observable.getState(), changes);
     const journalText = persistence.encodeJournal(changes);
     const shardEntries = persistence.encodeShards(nextState, changes);
-    try {
-      await writePendingShards();
-      await persistence.writeJournal(journalText);
-    } catch (cause) {
-      throw new ServiceError("storageWriteFailed", { cause });
-    }
+    await writePendingShards();
+    await persistence.writeJournal(journalText);
     pendingShards = shardEntries;
     observable.setState(nextState);
     // The journal already made this commit durable. If the checkpoint fails, the next commit

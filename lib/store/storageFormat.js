@@ -1,3 +1,4 @@
+import { chunkItems } from "../collections.js";
 import { ServiceError } from "../errors.js";
 
 export const STORAGE_NAMESPACE = "alidade/v1/";
@@ -12,12 +13,13 @@ const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 const encoder = new TextEncoder();
 
-export function getAccountPrefix(uid) {
-  return `${STORAGE_NAMESPACE}${uid}/`;
-}
-
 export function countJsonBytes(value) {
   return encoder.encode(JSON.stringify(value)).length;
+}
+
+/** Splits `items` into runs small enough for one commit's journal. */
+export function chunkForCommits(items) {
+  return chunkItems(items, MAX_VALUE_BYTES / 2, countJsonBytes);
 }
 
 /** Serializes a shard's rows or the journal's changes. Throws when the value is too large. */
@@ -39,8 +41,12 @@ export function decodeValue(key, text) {
   } catch (cause) {
     throw new ServiceError("storageCorrupt", { detail: `${key} is not JSON`, cause });
   }
-  if (!Number.isInteger(value?.version) || !Array.isArray(value.items)) {
-    throw new ServiceError("storageCorrupt", { detail: `${key} lacks version or items` });
+  const hasItems =
+    Array.isArray(value?.items) && value.items.every((item) => typeof item?.id === "string");
+  if (!hasItems || !Number.isInteger(value.version)) {
+    throw new ServiceError("storageCorrupt", {
+      detail: `${key} lacks a version or items with ids`,
+    });
   }
   return value;
 }

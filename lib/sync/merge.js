@@ -30,17 +30,32 @@ function mergeTombstone(batch, tombstone) {
   return true;
 }
 
+/**
+ * Returns the notice for a pending edit that the server's `row` overrides whatever their versions,
+ * or null when the last write wins.
+ */
+function buildOverrideNotice(table, row, localRow) {
+  if (isIssuedDocument(table, row)) {
+    const values = { number: row.number };
+    return { id: row.id, documentId: row.id, code: "issuedOnAnotherDevice", values };
+  }
+  if (table === "business" && localRow && localRow.createdAt !== row.createdAt) {
+    return { id: row.id, code: "setUpOnAnotherDevice" };
+  }
+  return null;
+}
+
 function mergeRow(batch, table, row) {
   const { state } = batch;
   const localRow = state[table].get(row.id);
   const opId = getRowKey(table, row.id);
-  if (isIssuedDocument(table, row)) {
+  const notice = buildOverrideNotice(table, row, localRow);
+  if (notice) {
     deleteIfPresent(batch, "pendingIssues", row.id);
-    if (state.syncOps.get(opId)) {
-      const values = { number: row.number };
-      batch.put("syncNotices", { id: row.id, code: "issuedOnAnotherDevice", values });
-    }
+    if (state.syncNotices.get(row.id)?.refusedDraft) batch.delete("syncNotices", row.id);
+    if (state.syncOps.get(opId)) batch.put("syncNotices", notice);
   } else if (!CREATE_ONLY_TABLES.includes(table)) {
+    if (isIssuedDocument(table, localRow)) return false;
     if (isLocalVersionNewer(state, table, row.id, row.updatedAt)) return false;
   }
   deleteIfPresent(batch, "syncOps", opId);

@@ -1,16 +1,16 @@
-import { dequal } from "dequal";
-
-import { chunkItems } from "../collections.js";
-import { countJsonBytes, MAX_VALUE_BYTES } from "../store/storageFormat.js";
+import { chunkForCommits } from "../store/storageFormat.js";
 import { PULLED_TABLES } from "../store/tables.js";
-import { getLaterPosition, getStartPosition, OVERLAP_MS, selectCursor } from "./cursor.js";
+import { getLaterPosition, getStartPosition, selectCursor } from "./cursor.js";
+import { createCursorSettler } from "./cursorSettler.js";
 import { mergeRemoteRow } from "./merge.js";
 
-const PAGE_SIZE = 500;
+const MAX_PAGE_SIZE = 500;
+const MIN_PAGE_SIZE = 4;
+const PAGE_SIZE_DIVISOR = 5;
 
 /** Commits `{ row, position }` changes together with the cursor that covers them. */
 async function commitPage(store, table, page) {
-  for (const changes of chunkItems(page, MAX_VALUE_BYTES / 2, countJsonBytes)) {
+  for (const changes of chunkForCommits(page)) {
     await store.commit((batch) => {
       changes.forEach(({ row }) => mergeRemoteRow(batch, table, row));
       const cursor = selectCursor(batch.state, table);
@@ -21,32 +21,16 @@ async function commitPage(store, table, page) {
 }
 
 /** Returns `pullChanges(onProgress)`, which downloads and merges what changed on the server. */
-export function createPuller({ store, services, uid }) {
-  const { clock, remoteDatabase } = services;
-  // By table: a position that is not settled yet, and the monotonic time at which it was read.
-  const observations = new Map();
+export function createPuller(context) {
+  const { store, services, uid } = context;
+  const settler = createCursorSettler(context);
+  let pageSize = MAX_PAGE_SIZE;
 
   function readPage(table, after) {
-    return remoteDatabase.listChanges(uid, table, { after, limit: PAGE_SIZE });
+    return services.remoteDatabase.listChanges(uid, table, { after, limit: pageSize });
   }
 
-  /** A position is settled by a complete pull that starts `OVERLAP_MS` after it was read. */
-  async function settleCursor(table, pullStartMs) {
-    const observation = observations.get(table);
-    if (observation && pullStartMs - observation.observedAtMs < OVERLAP_MS) return;
-    if (observation) {
-      await store.commit((batch) => {
-        const cursor = selectCursor(batch.state, table);
-        batch.put("syncCursors", { ...cursor, settled: observation.position });
-      });
-    }
-    const { latest, settled } = selectCursor(store.getState(), table);
-    if (dequal(latest, settled)) observations.delete(table);
-    else observations.set(table, { position: latest, observedAtMs: clock.getMonotonicMs() });
-  }
-
-  return async function pullChanges(onProgress) {
-    const pullStartMs = clock.getMonotonicMs();
+  async function pullTables(onProgress) {
     // Most tables have at most one page, so an ordinary pull takes one round trip.
     const firstPages = await Promise.all(
       PULLED_TABLES.map((table) =>
@@ -60,9 +44,22 @@ export function createPuller({ store, services, uid }) {
         await commitPage(store, table, page);
         rowCount += page.length;
         onProgress({ rowCount, fraction: tableIndex / PULLED_TABLES.length });
-        page = page.length < PAGE_SIZE ? [] : await readPage(table, page[page.length - 1].position);
+        page = page.length < pageSize ? [] : await readPage(table, page[page.length - 1].position);
       }
-      await settleCursor(table, pullStartMs);
     }
+  }
+
+  return async function pullChanges(onProgress) {
+    const pullStart = settler.getPullStart();
+    try {
+      await pullTables(onProgress);
+    } catch (error) {
+      // On a slow connection, the same page would time out in every cycle.
+      if (error.code === "timeout")
+        pageSize = Math.max(MIN_PAGE_SIZE, pageSize / PAGE_SIZE_DIVISOR);
+      throw error;
+    }
+    pageSize = MAX_PAGE_SIZE;
+    await settler.settleCursors(pullStart);
   };
 }

@@ -1,15 +1,19 @@
 import pLimit from "p-limit";
 
-import { chunkItems } from "../collections.js";
+import { chunkItems, sortAscending } from "../collections.js";
 import { isConnectionError } from "../errors.js";
-import { countJsonBytes, MAX_VALUE_BYTES } from "../store/storageFormat.js";
+import { chunkForCommits } from "../store/storageFormat.js";
+import { applyTimeout } from "../timeout.js";
 import { mergeRemoteRow } from "./merge.js";
-import { isOpQueued } from "./syncOps.js";
+import { isOpQueued, listOpWrites } from "./syncOps.js";
 
 const MAX_CONCURRENT_REQUESTS = 10;
 
 // Acknowledging ops in groups keeps the storage writes proportional to the queue's length.
-const OPS_PER_GROUP = 100;
+const MIN_OPS_PER_GROUP = 100;
+const MAX_GROUP_COUNT = 5;
+
+const PROBE_TIMEOUT_MS = 5000;
 
 /** Returns the server's `{ table, row }` versions of what `syncOp` writes, or its tombstone. */
 async function readRemoteVersions({ services, uid }, syncOp) {
@@ -25,9 +29,9 @@ async function readRemoteVersions({ services, uid }, syncOp) {
   return candidates.filter(({ row }) => row);
 }
 
-function writeOp({ services, uid }, { op, table, payload, linkedWrites }) {
-  if (op === "delete") return services.remoteDatabase.deleteRow(uid, payload);
-  return services.remoteDatabase.writeRows(uid, [{ table, row: payload }, ...linkedWrites]);
+function writeOp({ services, uid }, syncOp) {
+  if (syncOp.op === "delete") return services.remoteDatabase.deleteRow(uid, syncOp.payload);
+  return services.remoteDatabase.writeRows(uid, listOpWrites(syncOp));
 }
 
 /** Sends `syncOp`. A stale write is denied like a forbidden one; the server's copy tells which. */
@@ -37,13 +41,29 @@ async function sendOp(context, syncOp) {
     return { syncOp };
   } catch (error) {
     if (error.code !== "permissionDenied") throw error;
-    return { syncOp, error, remoteVersions: await readRemoteVersions(context, syncOp) };
+    const remoteVersions = await readRemoteVersions(context, syncOp);
+    return { syncOp, errorCode: error.code, remoteVersions };
   }
 }
 
-function applyOutcome(batch, backoff, { syncOp, error, remoteVersions = [] }) {
+/**
+ * Returns the outcome of `syncOp`. An error is the op's own failure only if a small read succeeds
+ * just after it. Otherwise the connection or the session is at fault, and that read rejects.
+ */
+async function resolveOutcome(context, syncOp) {
+  try {
+    return await sendOp(context, syncOp);
+  } catch (error) {
+    const { services, uid } = context;
+    await applyTimeout(services.remoteDatabase.readRow(uid, "business", uid), PROBE_TIMEOUT_MS);
+    const errorCode = isConnectionError(error) ? "timeout" : (error.code ?? "unexpected");
+    return { syncOp, errorCode };
+  }
+}
+
+function applyOutcome(batch, backoff, { syncOp, errorCode, remoteVersions = [] }) {
   if (!isOpQueued(batch.state, syncOp)) return;
-  if (!error) {
+  if (!errorCode) {
     batch.delete("syncOps", syncOp.id);
     return;
   }
@@ -51,39 +71,43 @@ function applyOutcome(batch, backoff, { syncOp, error, remoteVersions = [] }) {
   if (adopted.length > 0) return;
   const attempts = syncOp.attempts + 1;
   backoff.recordFailure(syncOp.id, attempts);
-  batch.put("syncOps", { ...syncOp, attempts, errorCode: error.code ?? "unexpected" });
+  batch.put("syncOps", { ...syncOp, attempts, errorCode });
 }
 
 async function pushGroup(context, backoff, syncOps) {
   const runLimited = pLimit(MAX_CONCURRENT_REQUESTS);
   const outcomes = [];
-  let connectionError;
+  let cycleError;
 
   async function collectOutcome(syncOp) {
-    if (connectionError) return;
+    if (cycleError) return;
     try {
-      outcomes.push(await sendOp(context, syncOp));
+      outcomes.push(await resolveOutcome(context, syncOp));
     } catch (error) {
-      if (isConnectionError(error)) connectionError = error;
-      else outcomes.push({ syncOp, error });
+      cycleError = error;
     }
   }
 
   await Promise.all(syncOps.map((syncOp) => runLimited(collectOutcome, syncOp)));
-  for (const chunk of chunkItems(outcomes, MAX_VALUE_BYTES / 2, countJsonBytes)) {
+  for (const chunk of chunkForCommits(outcomes)) {
     await context.store.commit((batch) => {
       chunk.forEach((outcome) => applyOutcome(batch, backoff, outcome));
     });
   }
-  if (connectionError) throw connectionError;
+  if (cycleError) throw cycleError;
 }
 
-/** Sends the SyncOps that are due. A connection error is thrown and counts as no op's failure. */
+/**
+ * Sends the SyncOps that are due, those that failed least first. An error of the connection or of
+ * the session is thrown, and counts as no op's failure.
+ */
 export async function pushChanges(context, backoff) {
   const dueOps = context.store
     .getState()
     .syncOps.rows.filter((syncOp) => syncOp.attempts === 0 || backoff.isDue(syncOp.id));
-  for (const syncOps of chunkItems(dueOps, OPS_PER_GROUP)) {
+  const sortedOps = sortAscending(dueOps, (syncOp) => syncOp.attempts);
+  const groupSize = Math.max(MIN_OPS_PER_GROUP, Math.ceil(dueOps.length / MAX_GROUP_COUNT));
+  for (const syncOps of chunkItems(sortedOps, groupSize)) {
     await pushGroup(context, backoff, syncOps);
   }
 }

@@ -25,3 +25,8 @@ export function selectLocalVersion(state, table, rowId) {
 export function isOpQueued(state, syncOp) {
   return state.syncOps.get(syncOp.id)?.payload.updatedAt === syncOp.payload.updatedAt;
 }
+
+/** Returns the `{ table, row }` pairs that `syncOp` stores. A delete stores its tombstone. */
+export function listOpWrites({ op, table, payload, linkedWrites }) {
+  return [{ table: op === "delete" ? "tombstones" : table, row: payload }, ...linkedWrites];
+}

@@ -68,6 +68,10 @@ export function createRemoteDatabase(firestore) {
       return awaitRequest(batch.commit());
     },
 
+    async isAccountErased(uid) {
+      return (await awaitRequest(getDoc(doc(firestore, "erasedAccounts", uid)))).exists();
+    },
+
     async readRow(uid, table, id) {
       const snapshot = await awaitRequest(getDoc(getReference(uid, table, id)));
       return snapshot.exists() ? readChange(snapshot).row : null;

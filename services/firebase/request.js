@@ -16,6 +16,7 @@ const CODES_BY_FIREBASE_CODE = {
   "functions/unauthenticated": "signInRequired",
   "auth/requires-recent-login": "signInRequired",
   "auth/user-token-expired": "signInRequired",
+  "auth/invalid-user-token": "signInRequired",
   "auth/email-already-in-use": "emailInUse",
   "auth/invalid-email": "invalidEmail",
   "auth/invalid-credential": "wrongCredentials",

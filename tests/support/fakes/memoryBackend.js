@@ -20,12 +20,22 @@ async function issueNumber({ database, clock, uid }, { draft }) {
   return response;
 }
 
+function eraseAccount({ database, uid }) {
+  database.eraseAccount(uid);
+}
+
 /** A server that several phones can share. A test can add a callable to `handlers`. */
 export function createMemoryBackend({ clock = createFakeClock() } = {}) {
   const database = createMemoryDatabase(clock);
   const accounts = new Map();
-  const handlers = { issueNumber };
+  const handlers = { issueNumber, eraseAccount };
   const runSerially = pLimit(1);
+  let userCount = 0;
+
+  function createUid() {
+    userCount += 1;
+    return `user-${userCount}`;
+  }
 
   return {
     clock,
@@ -33,7 +43,7 @@ export function createMemoryBackend({ clock = createFakeClock() } = {}) {
     handlers,
     /** Returns one phone's remote services. */
     connect() {
-      const auth = createFakeAuth(accounts);
+      const auth = createFakeAuth(accounts, createUid);
       let uid;
       auth.subscribe((user) => {
         uid = user?.uid;

@@ -7,6 +7,7 @@ import { getRowKey } from "../../../lib/sync/syncOps.js";
 export function createMemoryDatabase(clock) {
   // Each table is a Map of `{ row, position }` by id, kept in position order.
   const tablesByPath = new Map();
+  const erasedUids = new Set();
   let lastMicros = 0;
 
   function getTable(uid, table) {
@@ -25,12 +26,17 @@ export function createMemoryDatabase(clock) {
     getTable(uid, table).set(row.id, { row: JSON.parse(JSON.stringify(row)), position });
   }
 
-  function assertWritable(uid, table, id, updatedAt) {
+  function assertAllowed(condition) {
+    if (!condition) throw new ServiceError("permissionDenied");
+  }
+
+  function assertWritable(uid, table, id, { updatedAt, createdAt }) {
     const row = getRow(uid, table, id);
     const version = row ?? getRow(uid, "tombstones", getRowKey(table, id));
-    const isImmutable = row && (CREATE_ONLY_TABLES.includes(table) || row.number);
-    if (isImmutable || updatedAt <= (version?.updatedAt ?? ""))
-      throw new ServiceError("permissionDenied");
+    assertAllowed(!erasedUids.has(uid) && updatedAt > (version?.updatedAt ?? ""));
+    if (!row) return;
+    assertAllowed(!CREATE_ONLY_TABLES.includes(table) && !row.number);
+    assertAllowed(table !== "business" || createdAt === row.createdAt);
   }
 
   return {
@@ -38,22 +44,37 @@ export function createMemoryDatabase(clock) {
     putRow,
     listRows: (uid, table) => [...getTable(uid, table).values()].map(({ row }) => row),
 
+    eraseAccount(uid) {
+      erasedUids.add(uid);
+      for (const path of tablesByPath.keys()) {
+        if (path.startsWith(`${uid}/`)) tablesByPath.delete(path);
+      }
+    },
+
     /** The `remoteDatabase` service. */
     client: {
-      readRow: async (uid, table, id) => getRow(uid, table, id),
+      isAccountErased: async (uid) => erasedUids.has(uid),
+      async readRow(uid, table, id) {
+        assertAllowed(!erasedUids.has(uid));
+        return getRow(uid, table, id);
+      },
       async writeRows(uid, writes) {
-        writes.forEach(({ table, row }) => assertWritable(uid, table, row.id, row.updatedAt));
+        writes.forEach(({ table, row }) => assertWritable(uid, table, row.id, row));
         writes.forEach(({ table, row }) => putRow(uid, table, row));
       },
       async deleteRow(uid, tombstone) {
-        assertWritable(uid, tombstone.table, tombstone.rowId, tombstone.updatedAt);
+        assertWritable(uid, tombstone.table, tombstone.rowId, tombstone);
         getTable(uid, tombstone.table).delete(tombstone.rowId);
         putRow(uid, "tombstones", tombstone);
       },
-      listChanges: async (uid, table, { after, limit }) =>
-        [...getTable(uid, table).values()]
-          .filter(({ position }) => getLaterPosition(after, position) !== after)
-          .slice(0, limit),
+      async listChanges(uid, table, { after, limit }) {
+        assertAllowed(!erasedUids.has(uid));
+        const changes = [...getTable(uid, table).values()];
+        const startIndex = changes.findIndex(
+          ({ position }) => getLaterPosition(after, position) !== after,
+        );
+        return startIndex < 0 ? [] : changes.slice(startIndex, startIndex + limit);
+      },
     },
   };
 }

@@ -15,14 +15,14 @@ const ROW_ID_PATTERN = /^[\w-]{1,200}$/;
 const TRANSACTION_OPTIONS = { maxAttempts: 10 };
 
 /** Returns the handler that numbers and freezes `data.draft`. It is idempotent per document. */
-export function createIssueNumberHandler({ firestore, clock }) {
+export function createIssueNumberHandler({ firestore, clock, logger }) {
   return async ({ auth, data }) => {
     if (typeof data?.draft?.id !== "string" || !ROW_ID_PATTERN.test(data.draft.id)) {
       throw new HttpsError("invalid-argument", `data.draft.id must match ${ROW_ID_PATTERN}`);
     }
     const business = getBusinessReference(firestore, auth.uid);
 
-    return firestore.runTransaction(async (transaction) => {
+    const response = await firestore.runTransaction(async (transaction) => {
       const marker = await transaction.get(getErasureMarkerReference(firestore, auth.uid));
       assertRule(!marker.exists, "accountErased");
 
@@ -35,5 +35,10 @@ export function createIssueNumberHandler({ firestore, clock }) {
       }
       return { document, counter };
     }, TRANSACTION_OPTIONS);
+
+    const { counter } = response;
+    // A restore raises the counters from this log, which outlives the database.
+    if (counter) logger.info("Number issued", { event: "numberIssued", uid: auth.uid, counter });
+    return response;
   };
 }

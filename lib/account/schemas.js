@@ -23,3 +23,14 @@ export const AUTH_ERROR_FIELDS = {
   wrongCredentials: "password",
   weakPassword: "password",
 };
+
+/** `word` is what the user must type, in capitals. Case and surrounding spaces do not matter. */
+export function buildDeletionSchema(word) {
+  return object({
+    confirmation: string()
+      .trim()
+      .uppercase()
+      .oneOf([word], { code: "confirmationMismatch", values: { word } }),
+    password: string().required(REQUIRED),
+  });
+}

@@ -5,11 +5,13 @@ import ProgressBar from "../../../components/ui/ProgressBar.jsx";
 import Screen from "../../../components/ui/Screen.jsx";
 import { useI18n } from "../../../hooks/useI18n.js";
 import { useObservable } from "../../../hooks/useObservable.js";
+import { useEndSession } from "../../../hooks/useSignOut.js";
 import { useAccount } from "../../../providers/AccountProvider.jsx";
 
 export default function FirstSyncScreen() {
   const { t } = useI18n();
-  const { sync, services } = useAccount();
+  const { sync } = useAccount();
+  const endSession = useEndSession();
   const { progress, error, isRunning } = useObservable(sync.status);
   const title = t("setup.firstSync.title");
 
@@ -17,7 +19,7 @@ export default function FirstSyncScreen() {
     <Screen isCentered>
       {error && !isRunning ? (
         <ErrorState title={t("setup.firstSync.failed")} error={error} onRetry={sync.synchronize}>
-          <Button variant="link" label={t("auth.signOut")} onPress={services.auth.signOut} />
+          <Button variant="link" label={t("auth.signOut")} onPress={endSession} />
         </ErrorState>
       ) : (
         <EmptyState

@@ -22,6 +22,36 @@ export const fr = {
   serviceCode: "Code service Chorus Pro",
   notes: "Notes",
   notesHint: "Visibles par vous uniquement.",
+  filters: { all: "Tous", client: "Clients", prospect: "Prospects" },
+  newProspect: "Nouveau prospect",
+  pick: "Choisir dans mes contacts",
+  denied: {
+    title: "Accès aux contacts refusé",
+    message:
+      "Autorisez-le dans les réglages du téléphone. Alidade ne lit que le contact que vous choisissez.",
+  },
+  call: "Appeler le {{phone}}",
+  write: "Écrire à {{email}}",
+  convert: "Convertir en client",
+  converted: "Ce prospect est maintenant un client.",
+  invoiced: "Facturé",
+  includingVat: "TTC",
+  unpaid: "À encaisser",
+  overdue: "Dont {{overdueCents, amount}} en retard",
+  history: "Historique",
+  noHistory: "Ses devis et ses factures apparaîtront ici.",
+  noMissions: "Aucune mission pour l’instant.",
+  reminderTitle: "Relance de la facture {{number}}",
+  reminderDetails: "{{date, date}} · solde de {{balanceCents, amount}}",
+  delete: "Supprimer le contact",
+  deleteMessage:
+    "Sa fiche et ses relances disparaissent. Ses devis, factures et missions restent, comme le livre des recettes.",
+  deleted: "Contact supprimé.",
+  errors: {
+    contactAppMissing: "Cet appareil n’a pas ouvert l’application d’appel ou d’e-mail.",
+    contactUnreadable:
+      "Alidade n’a pas accès à ce contact. Ajoutez-le aux contacts autorisés dans les réglages du téléphone.",
+  },
 };
 
 export const en = {
@@ -48,4 +78,33 @@ export const en = {
   serviceCode: "Chorus Pro service code",
   notes: "Notes",
   notesHint: "Only you see them.",
+  filters: { all: "All", client: "Clients", prospect: "Prospects" },
+  newProspect: "New prospect",
+  pick: "Fill from my contacts",
+  denied: {
+    title: "Contacts access is off",
+    message: "Allow it in the phone’s settings. Alidade reads only the contact that you choose.",
+  },
+  call: "Call {{phone}}",
+  write: "Write to {{email}}",
+  convert: "Convert to client",
+  converted: "This prospect is now a client.",
+  invoiced: "Invoiced",
+  includingVat: "Including VAT",
+  unpaid: "Unpaid",
+  overdue: "{{overdueCents, amount}} overdue",
+  history: "History",
+  noHistory: "Their quotes and invoices will appear here.",
+  noMissions: "No missions yet.",
+  reminderTitle: "Reminder for invoice {{number}}",
+  reminderDetails: "{{date, date}} · {{balanceCents, amount}} was due",
+  delete: "Delete contact",
+  deleteMessage:
+    "The card and its follow-ups go. Their quotes, invoices and missions stay, and so does the ledger.",
+  deleted: "Contact deleted.",
+  errors: {
+    contactAppMissing: "This device did not open an app for calls or e-mail.",
+    contactUnreadable:
+      "Alidade cannot read this contact. Add it to the allowed contacts in the phone’s settings.",
+  },
 };

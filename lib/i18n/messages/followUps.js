@@ -1,4 +1,31 @@
-// SKELETON
-export const fr = {};
+export const fr = {
+  title: "Relances",
+  due: "À relancer",
+  untitled: "Relancer",
+  empty: "Aucune relance prévue.",
+  new: "Nouvelle relance",
+  edit: "Modifier la relance",
+  date: "Date",
+  shortcuts: { today: "Aujourd’hui", tomorrow: "Demain", week: "+ 7 j", month: "+ 30 j" },
+  note: "Note",
+  notePlaceholder: "Rappeler au sujet du devis",
+  done: "Relance faite.",
+  delete: "Supprimer la relance",
+  deleteMessage: "Sa date et sa note seront effacées.",
+};
 
-export const en = {};
+export const en = {
+  title: "Follow-ups",
+  due: "Follow-ups due",
+  untitled: "Follow up",
+  empty: "No follow-up planned.",
+  new: "New follow-up",
+  edit: "Edit follow-up",
+  date: "Date",
+  shortcuts: { today: "Today", tomorrow: "Tomorrow", week: "+ 7 days", month: "+ 30 days" },
+  note: "Note",
+  notePlaceholder: "Call back about the quote",
+  done: "Follow-up done.",
+  delete: "Delete follow-up",
+  deleteMessage: "Its date and its note will be erased.",
+};

@@ -1,3 +1,4 @@
 import ContactFormScreen from "./contact-form.jsx";
+import ContactScreen from "./contact.jsx";
 
-export const CONTACT_SCREENS = { ContactForm: ContactFormScreen };
+export const CONTACT_SCREENS = { Contact: ContactScreen, ContactForm: ContactFormScreen };

@@ -1,2 +1,3 @@
-// SKELETON
-export const POMODORO_SCREENS = {};
+import PomodoroScreen from "./pomodoro.jsx";
+
+export const POMODORO_SCREENS = { Pomodoro: PomodoroScreen };

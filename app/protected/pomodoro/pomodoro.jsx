@@ -1,0 +1,88 @@
+import { useState } from "react";
+
+import DurationsSheet from "../../../components/pomodoro/DurationsSheet.jsx";
+import TimerControls from "../../../components/pomodoro/TimerControls.jsx";
+import TimerDial from "../../../components/pomodoro/TimerDial.jsx";
+import TargetField from "../../../components/timeEntries/TargetField.jsx";
+import Banner from "../../../components/ui/Banner.jsx";
+import Button from "../../../components/ui/Button.jsx";
+import ListRow from "../../../components/ui/ListRow.jsx";
+import RowGroup from "../../../components/ui/RowGroup.jsx";
+import Screen from "../../../components/ui/Screen.jsx";
+import ScrollBody from "../../../components/ui/ScrollBody.jsx";
+import StackHeader from "../../../components/ui/StackHeader.jsx";
+import { useI18n } from "../../../hooks/useI18n.js";
+import { useIsNotificationDenied } from "../../../hooks/useIsNotificationDenied.js";
+import { useStore } from "../../../hooks/useStore.js";
+import { MAX_FORM_WIDTH } from "../../../lib/design/tokens.js";
+import { describeTimer } from "../../../lib/pomodoro/describeTimer.js";
+import {
+  selectPomodoroSettings,
+  selectTimer,
+  selectTimerSummary,
+} from "../../../lib/pomodoro/selectors.js";
+import { MS_PER_MINUTE } from "../../../lib/pomodoro/timer.js";
+import { useServices } from "../../../providers/ServicesProvider.jsx";
+
+const NO_TARGET = { taskId: null, missionId: null };
+
+/** Returns the summary that the dial shows before the first interval. */
+function buildIdleSummary({ workMinutes }) {
+  const durationMs = workMinutes * MS_PER_MINUTE;
+  return { phase: "work", status: "paused", durationMs, remainingMs: durationMs };
+}
+
+export default function PomodoroScreen() {
+  const { t } = useI18n();
+  const { linking } = useServices();
+  const timer = useStore(selectTimer);
+  const summary = useStore(selectTimerSummary);
+  const settings = useStore(selectPomodoroSettings);
+  const isDenied = useIsNotificationDenied();
+  const [target, setTarget] = useState(timer?.target ?? NO_TARGET);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { cycleNumber = 1, cycleCount } = timer ?? settings;
+
+  return (
+    <Screen>
+      <StackHeader title={t("pomodoro.title")} />
+      <ScrollBody
+        maxWidth={MAX_FORM_WIDTH}
+        footer={<TimerControls timer={timer} target={target} />}
+      >
+        <TimerDial
+          summary={summary ?? buildIdleSummary(settings)}
+          heading={summary ? describeTimer(t, summary) : t("pomodoro.phases.work")}
+          caption={t("pomodoro.cycle", { cycleNumber, cycleCount })}
+        />
+        {summary?.phase !== "work" && <TargetField value={target} onChange={setTarget} />}
+        <RowGroup>
+          {summary?.phase === "work" && (
+            <ListRow
+              icon="target"
+              title={summary.title || t("tasks.project.none")}
+              subtitle={t("pomodoro.logHint")}
+            />
+          )}
+          <ListRow
+            icon="sliders"
+            label={t("pomodoro.settings.title")}
+            title={t("pomodoro.settings.title")}
+            subtitle={t("pomodoro.settings.summary", settings)}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </RowGroup>
+        {isDenied && (
+          <Banner icon="bell-off" message={t("pomodoro.notificationsDenied")}>
+            <Button
+              variant="secondary"
+              label={t("common.openSettings")}
+              onPress={linking.openSettings}
+            />
+          </Banner>
+        )}
+      </ScrollBody>
+      {isSheetOpen && <DurationsSheet settings={settings} onClose={() => setIsSheetOpen(false)} />}
+    </Screen>
+  );
+}

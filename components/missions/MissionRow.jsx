@@ -1,0 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+
+import { useI18n } from "../../hooks/useI18n.js";
+import { useStore } from "../../hooks/useStore.js";
+import { SPACING } from "../../lib/design/tokens.js";
+import { selectMissionLabels } from "../../lib/missions/selectors.js";
+import Row from "../ui/Row.jsx";
+import Text from "../ui/Text.jsx";
+import Touchable from "../ui/Touchable.jsx";
+import MissionBadges from "./MissionBadges.jsx";
+import MissionProgress from "./MissionProgress.jsx";
+
+/** Opens its mission. `hiddenLabel` is "clientName" or "quoteNumber", when the context shows it. */
+export default function MissionRow({ mission, today, hiddenLabel }) {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  const labels = useStore(selectMissionLabels, mission);
+  const { id: missionId, title, deadline, status } = mission;
+  const details = [
+    ...Object.values({ ...labels, [hiddenLabel]: "" }),
+    deadline && t("missions.dueOn", { deadline }),
+  ].filter(Boolean);
+
+  return (
+    <Touchable onPress={() => navigation.push("Mission", { missionId })} style={styles.row}>
+      <Text variant="strong" numberOfLines={2}>
+        {title}
+      </Text>
+      <Row>
+        <Text variant="metadata" color="muted" style={styles.details}>
+          {details.join(" · ")}
+        </Text>
+        <MissionBadges mission={mission} today={today} />
+      </Row>
+      {status !== "done" && <MissionProgress mission={mission} today={today} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.xxs, paddingHorizontal: SPACING.sm, paddingVertical: 10 },
+  details: { flex: 1 },
+});

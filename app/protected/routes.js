@@ -7,7 +7,6 @@ import { MISSION_SCREENS } from "./missions/routes.js";
 import { POMODORO_SCREENS } from "./pomodoro/routes.js";
 import { SETTINGS_SCREENS } from "./settings/routes.js";
 import { SOP_SCREENS } from "./sops/routes.js";
-import { TASK_SCREENS } from "./tasks/routes.js";
 import { TEMPLATE_SCREENS } from "./templates/routes.js";
 
 /** Every screen that is pushed above the tabs, by route name. */
@@ -21,6 +20,5 @@ export const STACK_SCREENS = {
   ...POMODORO_SCREENS,
   ...SETTINGS_SCREENS,
   ...SOP_SCREENS,
-  ...TASK_SCREENS,
   ...TEMPLATE_SCREENS,
 };

@@ -1,5 +1,9 @@
 export const fr = {
   actions: "Actions",
+  add: "Ajouter",
+  showMore: "Afficher la suite ({{total}})",
+  openSettings: "Ouvrir les réglages",
+  deletedTitle: "Fiche supprimée",
   back: "Retour",
   cancel: "Annuler",
   close: "Fermer",
@@ -51,6 +55,7 @@ export const fr = {
   },
   errors: {
     unexpected: "Une erreur inattendue s’est produite. Réessayez.",
+    rowDeleted: "Cet élément a été supprimé, peut-être depuis un autre appareil.",
     required: "Ce champ est obligatoire.",
     textTooLong: "{{max}} caractères au maximum.",
     invalidEmail: "Saisissez une adresse comme nom@exemple.fr.",
@@ -77,6 +82,10 @@ export const fr = {
 
 export const en = {
   actions: "Actions",
+  add: "Add",
+  showMore: "Show more ({{total}})",
+  openSettings: "Open settings",
+  deletedTitle: "No longer here",
   back: "Back",
   cancel: "Cancel",
   close: "Close",
@@ -128,6 +137,7 @@ export const en = {
   },
   errors: {
     unexpected: "Something unexpected went wrong. Try again.",
+    rowDeleted: "This item has been deleted, perhaps on another device.",
     required: "This field is required.",
     textTooLong: "At most {{max}} characters.",
     invalidEmail: "Enter an address like name@example.com.",

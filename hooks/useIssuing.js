@@ -2,8 +2,9 @@ import { useState } from "react";
 
 import { getDocumentKind } from "../functions/domain/documentKind.js";
 import { assertRule } from "../functions/domain/errors.js";
+import { findDetailsRequest } from "../lib/documents/detailsRequest.js";
 import { saveDraft } from "../lib/documents/drafts.js";
-import { checkIssuable, issueDocument } from "../lib/documents/issue.js";
+import { issueDocument } from "../lib/documents/issue.js";
 import { useAccount } from "../providers/AccountProvider.jsx";
 import { useFeedback } from "../providers/FeedbackProvider.jsx";
 import { useI18n } from "./useI18n.js";
@@ -19,24 +20,21 @@ export function useIssuing() {
   const [detailsRequest, setDetailsRequest] = useState(null);
   const [isIssuing, setIsIssuing] = useState(false);
 
-  async function requestDetails(contactId, paths) {
-    const isSaved = await new Promise((onClose) =>
-      setDetailsRequest({ contactId, paths, onClose }),
-    );
+  async function requestDetails(request) {
+    const outcome = await new Promise((onClose) => setDetailsRequest({ ...request, onClose }));
     setDetailsRequest(null);
-    return isSaved;
+    return outcome;
   }
 
-  async function completeDraft(draft) {
-    try {
-      await checkIssuable(context, draft);
-      return draft;
-    } catch (error) {
-      if (error.code !== "missingDetails") throw error;
-      if (!(await requestDetails(draft.contactId, error.values.paths))) return null;
-      // A new client country can change the VAT treatment, and with it the required details.
-      return completeDraft(await saveDraft(context, { id: draft.id }));
-    }
+  async function completeDraft(draft, offeredPaths = []) {
+    const request = await findDetailsRequest(context, draft, offeredPaths);
+    if (!request) return draft;
+    const outcome = await requestDetails(request);
+    if (outcome === "cancelled") return null;
+    if (outcome === "skipped") return draft;
+    // A new client country can change the VAT treatment, and with it the required details.
+    const updatedDraft = await saveDraft(context, { id: draft.id });
+    return completeDraft(updatedDraft, [...offeredPaths, ...request.optionalPaths]);
   }
 
   function confirmIssue(draft) {

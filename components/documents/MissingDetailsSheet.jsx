@@ -6,7 +6,10 @@ import { useI18n } from "../../hooks/useI18n.js";
 import { useStore } from "../../hooks/useStore.js";
 import { selectBusiness } from "../../lib/business/selectors.js";
 import { saveMissingDetails } from "../../lib/documents/issue.js";
-import { buildMissingDetailsForm } from "../../lib/documents/missingDetailsSchema.js";
+import {
+  buildMissingDetailsForm,
+  isCompanyIdApplicable,
+} from "../../lib/documents/missingDetailsSchema.js";
 import { selectRow } from "../../lib/store/selectors.js";
 import { useAccount } from "../../providers/AccountProvider.jsx";
 import AddressFields from "../business/AddressFields.jsx";
@@ -16,10 +19,12 @@ import Sheet from "../ui/Sheet.jsx";
 import Text from "../ui/Text.jsx";
 import TextField from "../ui/TextField.jsx";
 
-function PartyFields({ form, owner, title }) {
+function PartyFields({ form, owner, title, optionalPaths }) {
   const { t } = useI18n();
   const values = form.values[owner];
   if (Object.keys(values).length === 0) return null;
+  const getHint = (field) =>
+    optionalPaths.includes(`${owner}.${field}`) ? t("facturx.optionalHint") : undefined;
   return (
     <Card>
       <Text variant="overline" color="muted">
@@ -28,10 +33,11 @@ function PartyFields({ form, owner, title }) {
       {"address" in values && (
         <AddressFields form={form} name={`${owner}.address`} isOwnAddress={owner === "business"} />
       )}
-      {"companyId" in values && (
+      {"companyId" in values && isCompanyIdApplicable(values.address) && (
         <TextField
           type="integer"
-          label={t("common.companyId")}
+          label={t(`facturx.companyId.${owner}`)}
+          hint={getHint("companyId")}
           {...form.getField(`${owner}.companyId`)}
         />
       )}
@@ -43,35 +49,60 @@ function PartyFields({ form, owner, title }) {
           {...form.getField(`${owner}.vatNumber`)}
         />
       )}
+      {"email" in values && (
+        <TextField
+          type="email"
+          label={t("facturx.clientEmail")}
+          hint={getHint("email")}
+          {...form.getField(`${owner}.email`)}
+        />
+      )}
     </Card>
   );
 }
 
-/** Asks for the mandatory details at `paths`. Calls `onClose` with whether they were saved. */
-export default function MissingDetailsSheet({ contactId, paths, onClose }) {
+/**
+ * Asks for the mandatory details at `paths`, and for those at `optionalPaths`, which only Factur-X
+ * needs. Calls `onClose` with "saved", "skipped" or "cancelled".
+ */
+export default function MissingDetailsSheet({ contactId, paths, optionalPaths, onClose }) {
   const { t } = useI18n();
   const context = useAccount();
   const business = useStore(selectBusiness);
   const contact = useStore(selectRow, "contacts", contactId);
-  const [formDefinition] = useState(() => buildMissingDetailsForm(paths, { business, contact }));
+  const [formDefinition] = useState(() =>
+    buildMissingDetailsForm({ paths, optionalPaths }, { business, contact }),
+  );
   const form = useForm({
     ...formDefinition,
     async onSubmit(values) {
       await saveMissingDetails(context, contactId, values);
-      onClose(true);
+      onClose("saved");
     },
   });
+  const isSkippable = paths.length === 0;
+  const footer = (
+    <>
+      <Button label={t("issuing.saveDetails")} onPress={form.submit} />
+      {isSkippable && (
+        <Button variant="secondary" label={t("facturx.skip")} onPress={() => onClose("skipped")} />
+      )}
+    </>
+  );
+  const partyProps = { form, optionalPaths };
 
   return (
     <Sheet
-      title={t("issuing.missingTitle")}
+      title={t(isSkippable ? "facturx.title" : "issuing.missingTitle")}
       isDirty={form.isDirty}
-      onClose={() => onClose(false)}
-      footer={<Button label={t("issuing.saveDetails")} onPress={form.submit} />}
+      onClose={() => onClose("cancelled")}
+      footer={footer}
     >
-      <Text color="muted">{t("issuing.missingMessage")}</Text>
-      <PartyFields form={form} owner="business" title={business.legalName} />
-      <PartyFields form={form} owner="contact" title={getContactName(contact)} />
+      <Text color="muted">
+        {t(isSkippable ? "facturx.requestMessage" : "issuing.missingMessage")}
+      </Text>
+      <PartyFields {...partyProps} owner="business" title={business.legalName} />
+      <PartyFields {...partyProps} owner="contact" title={getContactName(contact)} />
     </Sheet>
   );
 }

@@ -1,25 +1,45 @@
-import { object } from "yup";
+import { boolean, object } from "yup";
 
-import { REQUIRED } from "../forms/fields.js";
+import { defineEmail, REQUIRED } from "../forms/fields.js";
 import { defineAddress, defineCompanyId, defineVatNumber } from "../forms/identifiers.js";
 
-function defineDetail(field, row) {
-  if (field === "address") return defineAddress({ isRequired: true });
-  if (field === "vatNumber") return defineVatNumber().required(REQUIRED);
-  const companyId = defineCompanyId().required(REQUIRED);
-  return row.category === "publicBody"
-    ? companyId.length(14, { code: "siretRequired" })
-    : companyId;
+/** The same form can move a client abroad, where no SIREN exists. */
+export function isCompanyIdApplicable(editedAddress) {
+  return !editedAddress || editedAddress.country === "FR";
 }
 
-/** Returns the `schema` and `initialValues` of a form for the `paths` of `findMissingDetails`. */
-export function buildMissingDetailsForm(paths, rowsByOwner) {
+function defineRequestedCompanyId(row, isRequired) {
+  let schema = defineCompanyId();
+  if (isRequired) schema = schema.required(REQUIRED);
+  if (row.category === "publicBody") schema = schema.length(14, { code: "siretRequired" });
+  return defineCompanyId().when("address", ([address], hiddenSchema) =>
+    isCompanyIdApplicable(address) ? schema : hiddenSchema.transform(() => ""),
+  );
+}
+
+function defineDetail(field, row, isRequired) {
+  if (field === "address") return defineAddress({ isRequired });
+  if (field === "vatNumber") return defineVatNumber().required(REQUIRED);
+  if (field === "email") return defineEmail();
+  return defineRequestedCompanyId(row, isRequired);
+}
+
+/**
+ * Returns the `schema` and `initialValues` of a form for the mandatory `paths` and for the
+ * `optionalPaths`, which may stay empty.
+ */
+export function buildMissingDetailsForm({ paths, optionalPaths }, rowsByOwner) {
   const shapes = { business: {}, contact: {} };
   const initialValues = { business: {}, contact: {} };
-  for (const path of paths) {
+  for (const path of [...paths, ...optionalPaths]) {
     const [owner, field] = path.split(".");
-    shapes[owner][field] = defineDetail(field, rowsByOwner[owner]);
+    shapes[owner][field] = defineDetail(field, rowsByOwner[owner], paths.includes(path));
     initialValues[owner][field] = rowsByOwner[owner][field] ?? "";
+  }
+  if (shapes.business.companyId) {
+    shapes.business.isCompanyIdPending = boolean().when("companyId", ([companyId], schema) =>
+      schema.default(!companyId),
+    );
   }
   const schema = object({ business: object(shapes.business), contact: object(shapes.contact) });
   return { schema, initialValues };

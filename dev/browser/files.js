@@ -3,10 +3,20 @@ export const fileServices = {
     async clearExports() {},
     writeExportFile: async (fileName, content) =>
       URL.createObjectURL(new File([content], fileName)),
+    async openExportFile(fileName) {
+      const chunks = [];
+      return {
+        append: (bytes) => void chunks.push(bytes),
+        close: () => URL.createObjectURL(new File(chunks, fileName)),
+        discard: () => void chunks.splice(0),
+      };
+    },
   },
   printer: {
-    async printToPdf() {
-      throw new Error("printer.printToPdf is unavailable in a browser; use `npm run samples`");
+    /** A page cannot print to a file, so a scene that needs a PDF exposes `window.printToPdf`. */
+    async printToPdf(html) {
+      if (!window.printToPdf) throw new Error("window.printToPdf is undefined in this scene");
+      return new Uint8Array(await window.printToPdf(html));
     },
   },
   sharing: {

@@ -4,14 +4,27 @@ export function createFakeFileServices() {
   const sharedFiles = [];
   const sharedTexts = [];
   const printedPages = [];
+
+  function saveFile(fileName, content) {
+    const uri = `file:///exports/${fileName}`;
+    contentsByUri.set(uri, content);
+    return uri;
+  }
+
   return {
     fileSystem: {
       contentsByUri,
       clearExports: async () => contentsByUri.clear(),
-      async writeExportFile(fileName, content) {
-        const uri = `file:///exports/${fileName}`;
-        contentsByUri.set(uri, content);
-        return uri;
+      writeExportFile: async (fileName, content) => saveFile(fileName, content),
+      /** Until the file is closed, its content is the array of the chunks appended so far. */
+      async openExportFile(fileName) {
+        const chunks = [];
+        const uri = saveFile(fileName, chunks);
+        return {
+          append: (bytes) => void chunks.push(bytes),
+          close: () => saveFile(fileName, new Uint8Array(Buffer.concat(chunks))),
+          discard: () => void contentsByUri.delete(uri),
+        };
       },
     },
     printer: {

@@ -1,4 +1,70 @@
-// SKELETON
-export const fr = {};
+export const fr = {
+  title: "Rappels",
+  enable: "Rappels sur ce téléphone",
+  enableHint: "Événements, relances et déclarations URSSAF.",
+  disabledHint: "Les rappels sont désactivés sur ce téléphone (Réglages, Rappels).",
+  notAllowed:
+    "Les notifications ne sont pas autorisées : les rappels ne s’affichent que dans l’application.",
+  allow: "Autoriser les notifications",
+  openSettings: "Ouvrir les réglages du téléphone",
+  defaults: "Par défaut",
+  timedDefault: "Nouveaux événements",
+  allDayDefault: "Nouveaux événements sur la journée",
+  deadlineTime: "Heure des relances et déclarations",
+  deadlineHint: "Le jour même, et aussi 7 jours avant pour une déclaration.",
+  groupingHint:
+    "Les rappels prévus à 5 minutes d’écart ou moins arrivent en une seule notification.",
+  lead: {
+    none: "Aucun rappel",
+    atStart: "Au début",
+    minutes: "{{minutes}} minutes avant",
+    hours_one: "{{count}} heure avant",
+    hours_other: "{{count}} heures avant",
+    days_one: "{{count}} jour avant",
+    days_other: "{{count}} jours avant",
+    sameMorning: "Le jour même à 09:00",
+    mornings_one: "{{count}} jour avant à 09:00",
+    mornings_other: "{{count}} jours avant à 09:00",
+  },
+  groupTitle: "{{total}} rappels",
+  private: { event: "Rendez-vous", followUp: "Relance", declaration: "Déclaration URSSAF" },
+  inApp: "Rappel : {{title}} · {{schedule}}",
+  open: "Voir l’événement",
+  dismiss: "Masquer",
+  schedulingFailed:
+    "Les rappels n’ont pas pu être programmés. Rouvrez l’application pour réessayer.",
+};
 
-export const en = {};
+export const en = {
+  title: "Reminders",
+  enable: "Reminders on this phone",
+  enableHint: "Events, follow-ups and URSSAF declarations.",
+  disabledHint: "Reminders are off on this phone (Settings, Reminders).",
+  notAllowed: "Notifications are not allowed, so reminders show only inside the app.",
+  allow: "Allow notifications",
+  openSettings: "Open the phone’s settings",
+  defaults: "Defaults",
+  timedDefault: "New events",
+  allDayDefault: "New all-day events",
+  deadlineTime: "Time for follow-ups and declarations",
+  deadlineHint: "On the day, and also 7 days before for a declaration.",
+  groupingHint: "Reminders due within 5 minutes of each other arrive as one notification.",
+  lead: {
+    none: "No reminder",
+    atStart: "At the start",
+    minutes: "{{minutes}} minutes before",
+    hours_one: "{{count}} hour before",
+    hours_other: "{{count}} hours before",
+    days_one: "{{count}} day before",
+    days_other: "{{count}} days before",
+    sameMorning: "On the day at 09:00",
+    mornings_one: "{{count}} day before at 09:00",
+    mornings_other: "{{count}} days before at 09:00",
+  },
+  groupTitle: "{{total}} reminders",
+  private: { event: "Appointment", followUp: "Follow-up", declaration: "URSSAF declaration" },
+  inApp: "Reminder: {{title}} · {{schedule}}",
+  open: "Open the event",
+  dismiss: "Dismiss",
+  schedulingFailed: "Reminders could not be scheduled. Reopen the app to try again.",
+};

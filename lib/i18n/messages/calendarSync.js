@@ -1,4 +1,112 @@
-// SKELETON
-export const fr = {};
+export const fr = {
+  title: "Agenda du site web",
+  feed: {
+    title: "Vers votre site",
+    enable: "Publier mon agenda",
+    enableHint: "Crée une adresse iCalendar à donner à votre site ou à un autre agenda.",
+    updating: "Mise à jour…",
+    titles: "Afficher les titres",
+    titlesHint: "Sinon, seuls vos créneaux occupés sont publiés.",
+    url: "Adresse de votre agenda",
+    urlHint: "Toute personne qui a cette adresse voit ce que vous publiez.",
+    share: "Partager l’adresse",
+    renew: {
+      label: "Renouveler l’adresse",
+      title: "Renouveler l’adresse ?",
+      message: "L’adresse actuelle cessera de fonctionner. Donnez la nouvelle à votre site.",
+      confirm: "Renouveler",
+      done: "Nouvelle adresse créée",
+    },
+    revoke: {
+      title: "Arrêter la publication ?",
+      message: "L’adresse actuelle cessera définitivement de fonctionner.",
+      confirm: "Révoquer l’adresse",
+      done: "Adresse révoquée",
+    },
+  },
+  import: {
+    title: "Depuis votre site",
+    url: "Adresse du calendrier du site",
+    urlHint:
+      "Une adresse iCalendar (.ics) en https ou webcal. Ses événements s’affichent en lecture seule.",
+    connect: "Importer ce calendrier",
+    refreshHint: "Relu toutes les 15 minutes quand l’application est ouverte.",
+    status_one: "{{count}} événement, lu le {{date, date}} à {{time}}",
+    status_other: "{{count}} événements, lus le {{date, date}} à {{time}}",
+    pending: "En attente de la première lecture",
+    kept: "Les événements déjà importés sont conservés.",
+    disconnect: "Arrêter l’import",
+    disconnectTitle: "Arrêter l’import ?",
+    disconnectMessage:
+      "Les événements importés quitteront votre agenda. Ils restent sur votre site.",
+    disconnectConfirm: "Arrêter et retirer",
+  },
+  errors: {
+    invalidCalendarUrl: "Saisissez une adresse qui commence par https:// ou webcal://.",
+    calendarUnreachable: "Le calendrier est injoignable. Vérifiez l’adresse et votre connexion.",
+    calendarHttpError: "Le site a répondu par l’erreur {{status}}. Vérifiez l’adresse.",
+    notCalendar: "Cette adresse ne mène pas à un calendrier iCalendar (.ics) en UTF-8.",
+    calendarMalformed: "Le fichier du calendrier est incomplet ou abîmé.",
+    calendarInvalidEvent:
+      "Les dates ou la répétition de l’événement « {{title}} » sont illisibles.",
+    calendarUnknownZone: "Le calendrier utilise un fuseau horaire inconnu : « {{tzid}} ».",
+    calendarTooLarge: "Le calendrier dépasse {{max}} Mo.",
+    calendarTooManyOccurrences:
+      "Le calendrier compte plus de {{max, number}} événements, répétitions comprises.",
+  },
+};
 
-export const en = {};
+export const en = {
+  title: "Website calendar",
+  feed: {
+    title: "To your website",
+    enable: "Publish my agenda",
+    enableHint: "Creates an iCalendar address for your website or another calendar.",
+    updating: "Updating…",
+    titles: "Show titles",
+    titlesHint: "Otherwise only your busy times are published.",
+    url: "Your agenda’s address",
+    urlHint: "Anyone who has this address sees what you publish.",
+    share: "Share the address",
+    renew: {
+      label: "Renew the address",
+      title: "Renew the address?",
+      message: "The current address will stop working. Give the new one to your website.",
+      confirm: "Renew",
+      done: "New address created",
+    },
+    revoke: {
+      title: "Stop publishing?",
+      message: "The current address will stop working for good.",
+      confirm: "Revoke the address",
+      done: "Address revoked",
+    },
+  },
+  import: {
+    title: "From your website",
+    url: "Website calendar address",
+    urlHint: "An https or webcal iCalendar (.ics) address. Its events show as read-only.",
+    connect: "Import this calendar",
+    refreshHint: "Read again every 15 minutes while the app is open.",
+    status_one: "{{count}} event, read on {{date, date}} at {{time}}",
+    status_other: "{{count}} events, read on {{date, date}} at {{time}}",
+    pending: "Waiting for the first reading",
+    kept: "The events already imported are kept.",
+    disconnect: "Stop importing",
+    disconnectTitle: "Stop importing?",
+    disconnectMessage: "The imported events will leave your agenda. They stay on your website.",
+    disconnectConfirm: "Stop and remove",
+  },
+  errors: {
+    invalidCalendarUrl: "Enter an address that starts with https:// or webcal://.",
+    calendarUnreachable: "The calendar can’t be reached. Check the address and your connection.",
+    calendarHttpError: "The website answered with error {{status}}. Check the address.",
+    notCalendar: "This address does not lead to an iCalendar (.ics) file in UTF-8.",
+    calendarMalformed: "The calendar file is incomplete or damaged.",
+    calendarInvalidEvent: "The dates or the repetition of the event “{{title}}” can’t be read.",
+    calendarUnknownZone: "The calendar uses an unknown time zone: “{{tzid}}”.",
+    calendarTooLarge: "The calendar exceeds {{max}} MB.",
+    calendarTooManyOccurrences:
+      "The calendar has more than {{max, number}} events, counting repetitions.",
+  },
+};

@@ -5,17 +5,26 @@ import { fr } from "date-fns/locale/fr";
 import { parseCalendarDate } from "../../functions/domain/dates.js";
 
 const LOCALES = {
-  fr: { tag: "fr-FR", dateLocale: fr, decimalSeparator: ",", percentSuffix: "\u00a0%" },
-  en: { tag: "en-GB", dateLocale: enGB, decimalSeparator: ".", percentSuffix: "%" },
+  // The French locale prints "do" before a month as "1er" on the first day, else as a number.
+  fr: {
+    dayToken: "do",
+    tag: "fr-FR",
+    dateLocale: fr,
+    decimalSeparator: ",",
+    percentSuffix: "\u00a0%",
+  },
+  en: { dayToken: "d", tag: "en-GB", dateLocale: enGB, decimalSeparator: ".", percentSuffix: "%" },
 };
 
 const formattersByLanguage = {};
 
-function createFormatters({ tag, dateLocale, decimalSeparator, percentSuffix }) {
+function createFormatters({ dayToken, tag, dateLocale, decimalSeparator, percentSuffix }) {
   const currencyFormat = new Intl.NumberFormat(tag, { style: "currency", currency: "EUR" });
   const numberFormat = new Intl.NumberFormat(tag, { maximumFractionDigits: 3 });
   const formatDate = (calendarDate, pattern = "d MMM yyyy") =>
-    format(parseCalendarDate(calendarDate), pattern, { locale: dateLocale });
+    format(parseCalendarDate(calendarDate), pattern.replace(/\bd(?= MMM)/g, dayToken), {
+      locale: dateLocale,
+    });
 
   return {
     localeTag: tag,

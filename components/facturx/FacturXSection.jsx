@@ -1,3 +1,4 @@
+import { getMonth } from "../../functions/domain/dates.js";
 import { E_INVOICING_START_DATE, isFrenchParty } from "../../functions/domain/missingDetails.js";
 import { useI18n } from "../../hooks/useI18n.js";
 import { isInvoiceToProfessional, listSkippedDetails } from "../../lib/facturx/availability.js";
@@ -36,7 +37,7 @@ export default function FacturXSection({ document }) {
 
   const { client } = document.snapshot;
   const nextStep = t(`facturx.nextStep.${isFrenchParty(client) ? client.category : "foreign"}`, {
-    startDate: E_INVOICING_START_DATE,
+    startMonth: getMonth(E_INVOICING_START_DATE),
   });
   return (
     <Section title={t("facturx.title")} action={<Badge tone="green" label={t("facturx.badge")} />}>

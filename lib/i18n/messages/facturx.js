@@ -5,7 +5,7 @@ export const fr = {
   explanation: "Ce PDF contient aussi les données de la facture, lisibles par un logiciel.",
   nextStep: {
     business:
-      "À partir du {{startDate, date}}, déposez-le sur votre plateforme agréée : Alidade ne le transmet pas.",
+      "Dès {{startMonth, month}}, déposez-le sur votre plateforme agréée : Alidade ne le transmet pas.",
     publicBody: "Déposez-le sur Chorus Pro : Alidade ne le transmet pas.",
     foreign: "Envoyez-le à votre client comme tout autre PDF.",
   },
@@ -32,7 +32,7 @@ export const en = {
   explanation: "This PDF also holds the invoice’s data, for software to read.",
   nextStep: {
     business:
-      "From {{startDate, date}}, upload it to your approved platform: Alidade does not send it.",
+      "From {{startMonth, month}}, upload it to your approved platform: Alidade does not send it.",
     publicBody: "Upload it to Chorus Pro: Alidade does not send it.",
     foreign: "Send it to your client like any other PDF.",
   },

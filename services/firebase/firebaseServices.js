@@ -1,6 +1,6 @@
 import { initializeApp } from "firebase/app";
 import { initializeAuth } from "firebase/auth";
-import { getFirestore } from "firebase/firestore/lite";
+import { getFirestore, setLogLevel } from "firebase/firestore/lite";
 import { getFunctions } from "firebase/functions";
 
 import { FUNCTIONS_REGION } from "../../functions/domain/regions.js";
@@ -10,6 +10,8 @@ import { createRemoteDatabase } from "./remoteDatabase.js";
 
 /** Returns the SDK clients of a Firebase project, and the base URL of its HTTP functions. */
 export function createFirebaseClients({ config, persistence, appName }) {
+  // At the default level, Firestore prints each failed request, rows included, to the device log.
+  setLogLevel("error");
   const app = initializeApp(config, {
     name: appName ?? "alidade",
     automaticDataCollectionEnabled: false,

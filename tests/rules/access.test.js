@@ -1,28 +1,73 @@
 import { test } from "node:test";
 
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
-import { doc, getDoc } from "firebase/firestore";
+import { collection, collectionGroup, getDocs } from "firebase/firestore";
 
-import { generateBusiness } from "../../dev/demo/generateBusiness.js";
-import { createCallers, writeRow } from "../support/rules.js";
+import { PUSHED_TABLES } from "../../lib/store/tables.js";
+import {
+  createCallers,
+  createRowCase,
+  deleteRow,
+  listTable,
+  readRow,
+  seedRow,
+  shiftVersion,
+  writeRow,
+} from "../support/rules.js";
 
-const TABLES = ["business", "contacts", "documents", "quoteDecisions", "payments", "ledgerEntries"];
+async function assertNoAccess(firestore, rowCase) {
+  const { uid, table, path, row } = rowCase;
+  await assertFails(writeRow(firestore, path, row));
+  await seedRow(path, row);
+  await assertFails(readRow(firestore, path));
+  await assertFails(listTable(firestore, uid, table));
+  await assertFails(writeRow(firestore, path, shiftVersion(row, 1)));
+  await assertFails(deleteRow(firestore, rowCase));
+}
 
-const { uid, ...callers } = createCallers();
-const rowsByTable = generateBusiness({ uid, today: "2027-01-08", size: "demo" });
+for (const table of PUSHED_TABLES) {
+  test(`the owner creates, reads and lists ${table}`, async () => {
+    const { owner, uid, path, row } = createRowCase(table);
 
-for (const table of TABLES) {
-  const row = rowsByTable[table].find((candidate) => !candidate.number);
-  const path = table === "business" ? `businesses/${uid}` : `businesses/${uid}/${table}/${row.id}`;
+    await assertSucceeds(writeRow(owner, path, row));
+    await assertSucceeds(readRow(owner, path));
+    await assertSucceeds(listTable(owner, uid, table));
+  });
 
   for (const caller of ["otherUser", "signedOut"]) {
-    test(`${caller} cannot write ${table}`, () =>
-      assertFails(writeRow(callers[caller], path, row)));
+    test(`${caller} has no access to ${table}`, async () => {
+      const rowCase = createRowCase(table);
 
-    test(`${caller} cannot read ${table}`, () => assertFails(getDoc(doc(callers[caller], path))));
+      await assertNoAccess(rowCase[caller], rowCase);
+    });
   }
 
-  test(`the owner writes ${table}`, () => assertSucceeds(writeRow(callers.owner, path, row)));
+  test(`the owner has no access to ${table} after erasure`, async () => {
+    const rowCase = createRowCase(table);
+    await seedRow(`erasedAccounts/${rowCase.uid}`, {});
 
-  test(`the owner reads ${table}`, () => assertSucceeds(getDoc(doc(callers.owner, path))));
+    await assertNoAccess(rowCase.owner, rowCase);
+  });
+
+  test(`${table} refuses a role, plan or number field`, async () => {
+    const { owner, path, row } = createRowCase(table);
+
+    for (const fields of [{ role: "admin" }, { plan: "pro" }, { number: "F-2027-0001" }]) {
+      await assertFails(writeRow(owner, path, { ...row, ...fields }));
+    }
+  });
 }
+
+test("no query spans accounts", async () => {
+  const { owner } = createCallers();
+
+  await assertFails(getDocs(collection(owner, "businesses")));
+  await assertFails(getDocs(collection(owner, "erasedAccounts")));
+  await assertFails(getDocs(collectionGroup(owner, "documents")));
+});
+
+test("a Business cannot name another owner", async () => {
+  const { owner, path, row } = createRowCase("business");
+
+  await assertFails(writeRow(owner, path, { ...row, ownerId: "another-user" }));
+});

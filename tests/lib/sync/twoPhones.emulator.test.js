@@ -1,0 +1,15 @@
+import { test } from "node:test";
+
+import fastCheck from "fast-check";
+
+import { createEmulatorBackend } from "../../support/emulatorBackend.js";
+import { assertProperty } from "../../support/properties.js";
+import { checkHistory, historyArbitrary } from "../../support/twoPhoneHistory.js";
+
+test("two phones converge and keep each payment once under the real rules", () =>
+  assertProperty(
+    fastCheck.asyncProperty(historyArbitrary, (history) =>
+      checkHistory(createEmulatorBackend(), history),
+    ),
+    4,
+  ));

@@ -24,11 +24,11 @@ export function buildCountdown(state, now, { t }) {
 
   return {
     status,
-    heading: title || t(`surfaces.timer.${phase}`),
+    heading: title || t(`pomodoro.phases.${phase}`),
     detail: endsAt
       ? describeEnd("running", endsAt)
       : t("surfaces.timer.paused", { time: pausedClock }),
-    finishedHeading: t(isWork ? "surfaces.timer.workFinished" : "surfaces.timer.breakFinished"),
+    finishedHeading: t(isWork ? "pomodoro.ended.work.title" : "pomodoro.ended.break.title"),
     finishedDetail:
       isWork && endsAt
         ? describeEnd("breakUntil", createBreakTimer(timer).endsAt)

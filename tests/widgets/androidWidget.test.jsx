@@ -55,7 +55,7 @@ beforeEach(async () => {
 
 test("draws the day in French", async () => {
   expect(joinTexts(await publishDay(await createPlannedAccount(), "fr"))).toBe(
-    "VEN. 8 JANV.|2 rendez-vous|11:00|Site survey|15:30|Call Berthaud|2 tâches à faire|Retard|Send the map|Order stakes",
+    "VEN. 8 JANV.|2 rendez-vous|11:00|Site survey|15:30|Call Berthaud|2 tâches à faire|Retard|Send the map|○|Order stakes",
   );
 });
 

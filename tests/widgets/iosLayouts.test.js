@@ -162,7 +162,7 @@ test("a stale activity shows the finished state", async () => {
   const layout = renderTimer(getCountdown(await createTimedAccount(), "fr"), { isStale: true });
 
   assert.deepEqual(listNodeProps(layout.banner, "text"), [
-    "Session terminée",
+    "Intervalle terminé",
     "Pause jusqu’à 10:30",
     "0:00",
   ]);

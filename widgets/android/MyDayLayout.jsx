@@ -27,9 +27,11 @@ function Section({ section, colors, style }) {
       <Line text={section.heading} color={colors.text} fontWeight="800" />
       {section.rows.map(({ label, title, isOverdue }, index) => (
         <FlexWidget key={index} style={styles.row}>
-          {label && (
-            <Line text={label} color={isOverdue ? colors.danger : colors.muted} fontWeight="600" />
-          )}
+          <Line
+            text={label || "○"}
+            color={isOverdue ? colors.danger : colors.muted}
+            fontWeight="600"
+          />
           {title && <Line text={title} color={colors.text} />}
         </FlexWidget>
       ))}

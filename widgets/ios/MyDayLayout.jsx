@@ -1,4 +1,4 @@
-import { HStack, Link, Text, VStack } from "@expo/ui/swift-ui";
+import { HStack, Image, Link, Text, VStack } from "@expo/ui/swift-ui";
 import {
   containerBackground,
   font,
@@ -42,6 +42,7 @@ export default function MyDayLayout(props, environment) {
     const labelColor = row.isOverdue ? colors.danger : colors.muted;
     return (
       <HStack key={index} spacing={5}>
+        {row.label ? null : <Image systemName="circle" size={size - 3} color={colors.muted} />}
         {renderLine(row.label, labelColor, "semibold", [monospacedDigit(), layoutPriority(1)])}
         {renderLine(row.title, colors.text, "regular", [privacySensitive()])}
       </HStack>

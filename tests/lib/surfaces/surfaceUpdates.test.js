@@ -115,7 +115,7 @@ test("hides the task's title as soon as the lock is on", async (testContext) => 
 
   await enableLock(context, {});
 
-  assert.deepEqual(describeCountdown(context), ["running", "Focus", "Until 10:25"]);
+  assert.deepEqual(describeCountdown(context), ["running", "Work", "Until 10:25"]);
 });
 
 test("shows the break that began while the app was closed", async (testContext) => {

@@ -8,6 +8,7 @@ import {
 import { buildDeductions, calculateRemainingTotals, findLiveFinalInvoice } from "./deposits.js";
 import { getDocumentKind, isIssued } from "./documentKind.js";
 import { assertRule } from "./errors.js";
+import { isCancelled } from "./status.js";
 
 /** Returns the accepted, not yet converted quote of `draft`, with its issued invoices. */
 async function readOpenQuote(reader, draft) {
@@ -71,6 +72,19 @@ async function validateRevision(reader, draft) {
   assertRule(decision?.outcome !== "accepted", "revisedQuoteAccepted");
 }
 
+/** A time entry is on at most one issued invoice that is not cancelled. */
+async function validateBilledTime(reader, draft) {
+  const entryIds = new Set(draft.timeEntryIds);
+  const missionInvoices = await reader.findRows("documents", "missionId", draft.missionId);
+  for (const invoice of missionInvoices.filter(isIssued)) {
+    if (!invoice.timeEntryIds?.some((id) => entryIds.has(id))) continue;
+    const creditNotes = await reader.findRows("documents", "creditedInvoiceId", invoice.id);
+    assertRule(isCancelled(invoice, creditNotes), "timeAlreadyInvoiced", {
+      number: invoice.number,
+    });
+  }
+}
+
 /** Throws a `BusinessRuleError` when `draft` conflicts with the documents that it refers to. */
 export async function validateRelations(reader, draft) {
   const kind = getDocumentKind(draft);
@@ -79,4 +93,5 @@ export async function validateRelations(reader, draft) {
   else if (kind === "creditNote") await validateCreditNote(reader, draft);
   else assertRule(draft.deductions.length === 0, "deductionsChanged");
   if (draft.revisedQuoteId) await validateRevision(reader, draft);
+  if (draft.missionId && draft.timeEntryIds) await validateBilledTime(reader, draft);
 }

@@ -1,5 +1,7 @@
 import { encode } from "html-entities";
 
+import { replaceUnprintableCharacters } from "./printableText.js";
+
 class Markup {
   constructor(text) {
     this.text = text;
@@ -13,7 +15,9 @@ class Markup {
 function renderValue(value) {
   if (value instanceof Markup) return value.text;
   if (Array.isArray(value)) return value.map(renderValue).join("");
-  return value === null || value === undefined || value === false ? "" : encode(String(value));
+  return value === null || value === undefined || value === false
+    ? ""
+    : encode(replaceUnprintableCharacters(String(value)));
 }
 
 /**

@@ -26,7 +26,7 @@ const WIDTHS_EM = new Map(
 const FALLBACK_WIDTH_EM = 1.4;
 
 // A word, its trailing spaces, and an optional line break.
-const TOKEN_PATTERN = /([^ \n\r\u2028\u2029]*)( *)(\r\n|[\n\r\u2028\u2029])?/g;
+const TOKEN_PATTERN = /([^ \n\r\v\f\u2028\u2029]*)( *)(\r\n|[\n\r\v\f\u2028\u2029])?/g;
 
 // A split leaves at least this many lines on each page.
 const MIN_SPLIT_LINE_COUNT = 3;

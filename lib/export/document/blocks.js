@@ -3,7 +3,13 @@ import { getFormatters } from "../../i18n/formatters.js";
 import { markup } from "../html.js";
 import { CONTENT_WIDTH_PX } from "../pageGeometry.js";
 import { buildSplittableBlock, estimateHeightPx, wrapText } from "../pagination.js";
-import { listBankParagraphs, listPaymentParagraphs, listTotalRows } from "./content.js";
+import {
+  listBankParagraphs,
+  listDueParagraphs,
+  listPaymentMentions,
+  listPaymentParagraphs,
+  listTotalRows,
+} from "./content.js";
 import { renderTransferQrCode } from "./transferQrCode.js";
 
 // A block is `{ html, heightPx }`, or null when it has no content. These sizes mirror styles.js.
@@ -24,7 +30,7 @@ const PANEL_HEIGHT_PX = BLOCK_MARGIN_PX + PANEL_PADDING_PX.vertical;
 const { formatAmount, formatNumericDate } = getFormatters("fr");
 
 export function renderParagraphs(paragraphs) {
-  return paragraphs.map((paragraph) => markup`<p class="text">${paragraph}</p>`);
+  return paragraphs.map((paragraph) => markup`<p>${paragraph}</p>`);
 }
 
 export function buildTotalsBlock(document) {
@@ -55,7 +61,8 @@ export function buildPaymentBlock(document) {
     heightPx: PANEL_HEIGHT_PX + Math.max(textHeightPx, height),
     html: markup`<div class="block panel payment"><div><h2>Règlement</h2>
       ${bankDetails.length > 0 && markup`<div class="bank">${renderParagraphs(bankDetails)}</div>`}
-      <div class="terms">${renderParagraphs(terms)}</div></div>
+      ${listDueParagraphs(document).map((text) => markup`<p><strong>${text}</strong></p>`)}
+      <div class="label">${renderParagraphs(listPaymentMentions(document.snapshot))}</div></div>
       ${qrCode && markup`<figure>${qrCode}<figcaption class="label">Scannez pour payer</figcaption></figure>`}
       </div>`,
   };
@@ -83,7 +90,7 @@ export function buildSignatureBlock(decision) {
   return {
     heightPx: PANEL_HEIGHT_PX + SIGNATURE_HEIGHT_PX + captionHeightPx,
     html: markup`<div class="block signature"><strong>Bon pour accord</strong>
-      <p class="text label">${caption}</p><svg viewBox="${SIGNATURE_VIEW_BOX}">
+      <p class="label">${caption}</p><svg viewBox="${SIGNATURE_VIEW_BOX}">
       ${signature && markup`<path d="${signature}" stroke-width="${SIGNATURE_STROKE_WIDTH}"/>`}
       </svg></div>`,
   };

@@ -1,6 +1,7 @@
 import { friendlyFormatIBAN } from "ibantools";
 
 import { getDocumentKind } from "../../../functions/domain/documentKind.js";
+import { negateCents, sumField } from "../../../functions/domain/money.js";
 import { getContactName, isSiret } from "../../../functions/domain/parties.js";
 import { isVatCharged } from "../../../functions/domain/vatTreatment.js";
 import { calculateAdvanceCents } from "../../documents/advance.js";
@@ -105,15 +106,19 @@ export function listReferenceParagraphs({ snapshot, purchaseOrder, deliveryAddre
   ].filter(Boolean);
 }
 
-export function listPaymentParagraphs(document) {
-  const { mentions } = document.snapshot;
+export function listDueParagraphs(document) {
   return [
     document.dueDate && `Date d’échéance : ${formatNumericDate(document.dueDate)}`,
     getDocumentKind(document) !== "creditNote" && describeAdvance(document),
-    mentions.earlyPayment,
-    mentions.latePenalty,
-    mentions.recoveryIndemnity,
   ].filter(Boolean);
+}
+
+export function listPaymentMentions({ mentions }) {
+  return [mentions.earlyPayment, mentions.latePenalty, mentions.recoveryIndemnity].filter(Boolean);
+}
+
+export function listPaymentParagraphs(document) {
+  return [...listDueParagraphs(document), ...listPaymentMentions(document.snapshot)];
 }
 
 /** A quote prints the bank details only when it asks for a deposit. */
@@ -132,6 +137,15 @@ export function hasVat({ vatTreatment, vatBreakdown }) {
   return isVatCharged(vatTreatment) || vatBreakdown.some(({ vatRate }) => vatRate > 0);
 }
 
+function listDepositRows({ creditedInvoiceId, deductions, totalExclTaxCents }) {
+  if (creditedInvoiceId || deductions.length === 0) return [];
+  const depositCents = sumField(deductions, "totalExclTaxCents");
+  return [
+    ["Montant HT avant acompte", totalExclTaxCents + depositCents],
+    ["Déjà facturé HT", negateCents(depositCents)],
+  ];
+}
+
 /** Returns `[label, amountCents]` rows. The last is the grand total. */
 export function listTotalRows(document) {
   const { type, creditedInvoiceId, vatBreakdown, totalExclTaxCents, totalInclTaxCents } = document;
@@ -143,6 +157,7 @@ export function listTotalRows(document) {
     ]);
   const netLabel = type === "quote" || creditedInvoiceId ? "Total net" : "Net à payer";
   return [
+    ...listDepositRows(document),
     ["Total HT", totalExclTaxCents],
     ...vatRows,
     [hasVat(document) ? "Total TTC" : netLabel, totalInclTaxCents],

@@ -9,7 +9,7 @@ import {
   buildTotalsBlock,
 } from "./blocks.js";
 import { listFooterParagraphs } from "./content.js";
-import { buildHeaderBlock } from "./headerBlock.js";
+import { buildHeaderBlocks } from "./headerBlocks.js";
 import { KIND_LABELS } from "./labels.js";
 import { buildLineTable, TABLE_HEADER_HEIGHT_PX } from "./lineTable.js";
 import { buildDocumentCss, PAGE_FOOTER_HEIGHT_PX } from "./styles.js";
@@ -31,7 +31,7 @@ export function buildDocumentHtml(document, { logoDataUri, decision } = {}) {
   const number = document.number ?? "Brouillon, sans valeur légale";
   const { rowBlocks, renderTable } = buildLineTable(document);
   const blocks = [
-    buildHeaderBlock(document, { title, number, logoDataUri }),
+    ...buildHeaderBlocks(document, { title, number, logoDataUri }),
     ...rowBlocks,
     buildTotalsBlock(document),
     buildTextBlock([document.notes], { heading: "Notes", className: "block" }),

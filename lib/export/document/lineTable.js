@@ -27,7 +27,7 @@ const COLUMN_LABELS = {
   amount: "Total HT",
 };
 
-// A stacked layout prints a bold title, the pricing, then the rest of the description.
+// A stacked layout prints a bold title, the rest of the description, then the pricing.
 const LAYOUTS = {
   classic: {
     columnKeys: ["description", "qtyWithUnit", "unitPrice", "discount", "vatRate", "amount"],
@@ -80,14 +80,13 @@ function buildRowBlock(row, columns, { rowPaddingPx, isStacked }) {
     pricing = "",
   } = isStacked ? splitTitle(row) : { body: row.description || " " };
 
-  const lead = [
-    title && markup`<p class="text"><strong>${title}</strong></p>`,
-    pricing && markup`<p class="pricing">${pricing}</p>`,
-  ];
+  const titleHtml = title && markup`<p class="text"><strong>${title}</strong></p>`;
+  const pricingHtml = pricing && markup`<p class="pricing">${pricing}</p>`;
 
   function renderCell(key, text, isFirstPart) {
     if (key !== "description") return markup`<td class="figure">${isFirstPart && row[key]}</td>`;
-    return markup`<td>${isFirstPart && lead}<p class="text">${text}</p></td>`;
+    return markup`<td>${isFirstPart && titleHtml}<p class="text">${text}</p>
+      ${isFirstPart && pricingHtml}</td>`;
   }
 
   return buildSplittableBlock(wrapText(body, textWidthPx), {
@@ -112,7 +111,7 @@ export function buildLineTable(document) {
   );
   return {
     rowBlocks: rows.map((row) => buildRowBlock(row, columns, layout)),
-    renderTable: (rowBlocks) => markup`<div><table class="${layoutName}">
+    renderTable: (rowBlocks) => markup`<div class="${layoutName}"><table>
       <thead><tr>${headers}</tr></thead>
       <tbody>${rowBlocks.map((block) => block.html)}</tbody></table></div>`,
   };

@@ -18,7 +18,8 @@ export function buildDocumentCss({ accentHex }) {
 h1 { font-size: 30px; line-height: 34px; color: ${text}; }
 h2 { margin-bottom: 4px; font-size: 10px; text-transform: uppercase; color: ${text}; }
 .label { font-size: 10px; color: ${MUTED}; }
-.text { white-space: pre-wrap; overflow-wrap: anywhere; }
+p { overflow-wrap: anywhere; }
+.text { white-space: pre-wrap; }
 .block { margin-top: 16px; }
 .panel { padding: 12px 16px; border-radius: 8px; background: ${tint}; }
 .columns { display: flex; justify-content: space-between; }
@@ -29,16 +30,15 @@ h2 { margin-bottom: 4px; font-size: 10px; text-transform: uppercase; color: ${te
 .title { height: 72px; text-align: right; }
 .title p { font-size: 15px; line-height: 24px; font-weight: bold; }
 .party p:first-of-type { margin-bottom: 4px; font-size: 14px; font-weight: bold; }
-.facts { display: flex; justify-content: space-between; margin: 20px 0 16px; padding: 8px 0; border-top: ${HAIRLINE}; border-bottom: ${HAIRLINE}; white-space: nowrap; }
-.references { margin: -4px 0 14px; }
+.facts { display: flex; justify-content: space-between; margin: 20px 0 14px; padding: 8px 0; border-top: ${HAIRLINE}; border-bottom: ${HAIRLINE}; white-space: nowrap; }
+.references { margin-bottom: 14px; }
 
 table { width: 100%; border-spacing: 0; table-layout: fixed; }
 th { padding: 7px 10px; font-size: 11px; text-align: left; white-space: nowrap; }
 td { vertical-align: top; }
 .figure { text-align: right; white-space: nowrap; }
-.classic th { color: ${onFill}; background: ${fill}; }
-.classic th:first-child { border-radius: 6px 0 0 6px; }
-.classic th:last-child { border-radius: 0 6px 6px 0; }
+.classic::before { content: ""; display: block; height: 30px; margin-bottom: -30px; border-radius: 6px; background: ${fill}; }
+.classic th { color: ${onFill}; }
 .classic td { padding: 8px 10px; border-bottom: ${HAIRLINE}; }
 .compact th { padding: 4px 10px; border-bottom: 1px solid #15202B; }
 .compact td { padding: 3px 10px; font-size: 11px; }
@@ -57,8 +57,6 @@ td { vertical-align: top; }
 .payment figure { flex: none; width: 116px; margin-left: 16px; text-align: center; }
 .payment svg { display: block; width: 116px; height: 116px; }
 .bank { margin-bottom: 8px; }
-.terms p:first-child { font-weight: bold; }
-.terms p + p { font-size: 10px; color: ${MUTED}; }
 .signature { width: 332px; margin-left: auto; padding: 12px 16px; border: ${HAIRLINE}; border-radius: 8px; }
 .signature svg { display: block; width: 100%; height: 88px; fill: none; stroke: #15202B; stroke-linecap: round; stroke-linejoin: round; }`;
 }

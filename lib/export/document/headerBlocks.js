@@ -15,8 +15,8 @@ const NAME_MARGIN_PX = 4;
 const LOGO_HEIGHT_PX = 72;
 const TITLE_HEIGHT_PX = 72;
 const CLIENT_PADDING_PX = 44;
-const FACTS_HEIGHT_PX = 86;
-const REFERENCES_MARGIN_PX = 12;
+const FACTS_HEIGHT_PX = 84;
+const REFERENCES_MARGIN_PX = 14;
 
 const NAME_WIDTH_PX = (COLUMN_TEXT_WIDTH_PX * FONT_SIZE_PX) / NAME_FONT_SIZE_PX / BOLD_WIDTH_RATIO;
 
@@ -25,7 +25,7 @@ function estimatePartyHeightPx([name, ...paragraphs]) {
   return nameHeightPx + estimateHeightPx(paragraphs, COLUMN_TEXT_WIDTH_PX);
 }
 
-export function buildHeaderBlock(document, { title, number, logoDataUri }) {
+export function buildHeaderBlocks(document, { title, number, logoDataUri }) {
   const seller = listSellerParagraphs(document.snapshot);
   const client = listClientParagraphs(document.snapshot);
   const references = listReferenceParagraphs(document);
@@ -40,13 +40,18 @@ export function buildHeaderBlock(document, { title, number, logoDataUri }) {
   const brand = logoDataUri
     ? markup`<img class="logo" alt="" src="${logoDataUri}">`
     : markup`<div class="accent-bar"></div>`;
-  return {
-    heightPx: partiesHeightPx + FACTS_HEIGHT_PX + referencesHeightPx,
-    html: markup`<header class="columns">
-      <div>${brand}<div class="party">${renderParagraphs(seller)}</div></div>
-      <div><div class="title"><h1>${title}</h1><p>${number}</p></div>
-      <div class="party panel"><h2>Client</h2>${renderParagraphs(client)}</div></div></header>
-      <div class="facts">${facts}</div>
-      ${references.length > 0 && markup`<div class="references">${renderParagraphs(references)}</div>`}`,
-  };
+  return [
+    {
+      heightPx: partiesHeightPx,
+      html: markup`<header class="columns">
+        <div>${brand}<div class="party">${renderParagraphs(seller)}</div></div>
+        <div><div class="title"><h1>${title}</h1><p>${number}</p></div>
+        <div class="party panel"><h2>Client</h2>${renderParagraphs(client)}</div></div></header>`,
+    },
+    { heightPx: FACTS_HEIGHT_PX, html: markup`<div class="facts">${facts}</div>` },
+    references.length > 0 && {
+      heightPx: referencesHeightPx,
+      html: markup`<div class="references">${renderParagraphs(references)}</div>`,
+    },
+  ];
 }

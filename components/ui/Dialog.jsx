@@ -1,5 +1,6 @@
 import { useEffect } from "react";
-import { Keyboard, ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 import { Modal } from "react-native-paper";
 
 import { useI18n } from "../../hooks/useI18n.js";
@@ -14,7 +15,7 @@ export default function Dialog({ title, message, onClose, children }) {
   const { colors } = useTheme();
 
   useEffect(() => {
-    Keyboard.dismiss();
+    KeyboardController.dismiss();
   }, []);
 
   return (

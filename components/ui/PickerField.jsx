@@ -1,4 +1,5 @@
-import { Keyboard, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 
 import { useI18n } from "../../hooks/useI18n.js";
 import { SPACING, TOUCH_TARGET } from "../../lib/design/tokens.js";
@@ -25,7 +26,7 @@ export default function PickerField({
   const isClearable = Boolean(onClear && text);
 
   function handlePress() {
-    Keyboard.dismiss();
+    KeyboardController.dismiss();
     onPress();
   }
 

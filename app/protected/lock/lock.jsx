@@ -1,5 +1,6 @@
 import { useEffect } from "react";
-import { BackHandler, Keyboard } from "react-native";
+import { BackHandler } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 
 import Button from "../../../components/ui/Button.jsx";
 import EmptyState from "../../../components/ui/EmptyState.jsx";
@@ -13,7 +14,7 @@ export default function LockScreen({ error, onUnlock }) {
   useBackButton(BackHandler.exitApp);
 
   useEffect(() => {
-    Keyboard.dismiss();
+    KeyboardController.dismiss();
   }, []);
 
   return (

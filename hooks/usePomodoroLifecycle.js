@@ -5,10 +5,10 @@ import { selectIsLockEnabled } from "../lib/lock/selectors.js";
 import { settleTimer } from "../lib/pomodoro/commands.js";
 import { syncTimerNotifications } from "../lib/pomodoro/notifications.js";
 import { selectTimer } from "../lib/pomodoro/selectors.js";
+import { selectReminderSettings } from "../lib/reminders/settings.js";
 import { useAccount } from "../providers/AccountProvider.jsx";
 import { useFeedback } from "../providers/FeedbackProvider.jsx";
 import { useI18n } from "./useI18n.js";
-import { useIsNotificationDenied } from "./useIsNotificationDenied.js";
 import { useStore } from "./useStore.js";
 
 const POLL_INTERVAL_MS = 500;
@@ -43,12 +43,12 @@ function useTimerNotifications(timer) {
   const context = useAccount();
   const { showError } = useFeedback();
   const isLockEnabled = useStore(selectIsLockEnabled);
-  const isDenied = useIsNotificationDenied();
+  const { permission } = useStore(selectReminderSettings);
   const [runSerially] = useState(() => pLimit(1));
 
   useEffect(() => {
     runSerially(() => syncTimerNotifications(context, t)).catch(showError);
-  }, [context, isDenied, isLockEnabled, runSerially, showError, t, timer]);
+  }, [context, isLockEnabled, permission, runSerially, showError, t, timer]);
 }
 
 export function usePomodoroLifecycle() {

@@ -37,7 +37,7 @@ export default function ContactHistory({ contactId, today }) {
           isPaymentReminder(row) ? (
             <ReminderRow reminder={row} />
           ) : (
-            <DocumentRow documentId={row.id} today={today} />
+            <DocumentRow isClientHidden documentId={row.id} today={today} />
           )
         }
       />

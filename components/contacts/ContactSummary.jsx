@@ -1,4 +1,4 @@
-import { getContactName } from "../../functions/domain/parties.js";
+import { isSiret } from "../../functions/domain/parties.js";
 import { useI18n } from "../../hooks/useI18n.js";
 import { buildCallUrl, buildEmailUrl, openContactUrl } from "../../lib/contacts/contactUrls.js";
 import { getCountryName } from "../../lib/i18n/countries.js";
@@ -17,19 +17,17 @@ function describeAddress({ street, postcode, city, country }, language) {
 export default function ContactSummary({ contact }) {
   const { t, language } = useI18n();
   const services = useServices();
-  const { kind, category, email, phone } = contact;
-  const name = getContactName(contact);
+  const { kind, category, companyId, email, phone } = contact;
+  const registration = companyId && `${isSiret(companyId) ? "SIRET" : "SIREN"}\u00a0${companyId}`;
   const callUrl = buildCallUrl(phone);
   const address = describeAddress(contact.address, language);
 
   return (
     <RowGroup>
       <ListRow
-        leading={<Avatar name={name} />}
+        leading={<Avatar name={contact.name} />}
         title={contact.name}
-        subtitle={[t(`contacts.categories.${category}`), contact.companyId]
-          .filter(Boolean)
-          .join(" · ")}
+        subtitle={[t(`contacts.categories.${category}`), registration].filter(Boolean).join(" · ")}
         trailing={
           <Badge
             tone={kind === "prospect" ? "amber" : "green"}

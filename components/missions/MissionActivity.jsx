@@ -54,7 +54,7 @@ export default function MissionActivity({ mission, today }) {
           <PagedRowGroup
             items={documents}
             initialCount={3}
-            renderItem={({ id }) => <DocumentRow documentId={id} today={today} />}
+            renderItem={({ id }) => <DocumentRow isClientHidden documentId={id} today={today} />}
           />
         </Section>
       )}

@@ -26,11 +26,13 @@ function logWorkInterval(transaction, workTimer) {
   const minutes = Math.floor((durationMs - getRemainingMs(workTimer, now)) / MS_PER_MINUTE);
   if (minutes < 1) return 0;
   const links = resolveEntryLinks(state, target);
-  const isTargetDeleted = target.taskId ? !links.taskId : !links.missionId;
-  const note = isTargetDeleted ? target.title : "";
+  // As for stored entries, a deleted task becomes the note, and a deleted mission the project.
+  const note = target.taskId && !links.taskId ? target.title : "";
+  const project = !target.taskId && !links.missionId ? target.title : links.project;
   writeRow(transaction, "timeEntries", {
     ...links,
     note,
+    project,
     start: startedAt,
     minutes,
     source: "pomodoro",

@@ -1,5 +1,6 @@
 import { buildLink } from "../links/links.js";
 import { selectIsLockEnabled } from "../lock/selectors.js";
+import { requestNotificationPermission } from "../reminders/settings.js";
 import { selectTimer, selectTimerSummary } from "./selectors.js";
 import { createBreakTimer, MS_PER_MINUTE } from "./timer.js";
 
@@ -20,23 +21,27 @@ function buildNotification({ phase, endsAt, breakDurationMs }, targetTitle, t) {
   };
 }
 
-async function obtainPermission(notifications) {
-  const permission = await notifications.getPermission();
-  return permission === "undetermined" ? notifications.requestPermission() : permission;
+async function obtainPermission(context) {
+  const { notifications } = context.services;
+  if ((await notifications.getPermission()) === "undetermined") {
+    await requestNotificationPermission(context);
+  }
+  return notifications.getPermission();
 }
 
 /**
  * Schedules the end of the running interval and of the break that follows it, since the app may be
  * closed by then. An interval that ran to its end keeps its notification: Android can be late.
  */
-export async function syncTimerNotifications({ store, services: { notifications, clock } }, t) {
-  const state = store.getState();
+export async function syncTimerNotifications(context, t) {
+  const { notifications, clock } = context.services;
+  const state = context.store.getState();
   const timer = selectTimer(state);
   if (!timer || timer.status === "paused") {
     for (const id of Object.values(NOTIFICATION_IDS)) await notifications.cancel(id);
     return;
   }
-  if (timer.status === "finished" || (await obtainPermission(notifications)) !== "granted") return;
+  if (timer.status === "finished" || (await obtainPermission(context)) !== "granted") return;
 
   const targetTitle = selectIsLockEnabled(state) ? "" : selectTimerSummary(state).title;
   const intervals = timer.phase === "work" ? [timer, createBreakTimer(timer)] : [timer];

@@ -9,7 +9,9 @@ import { EMPTY_TASK } from "./schemas.js";
 export function saveTask(context, fields) {
   return runTransaction(context, (transaction) => {
     const { state } = transaction;
-    const task = writeRow(transaction, "tasks", fields, {
+    const isMissionDeleted = fields.missionId && !state.missions.get(fields.missionId);
+    const validFields = isMissionDeleted ? { ...fields, missionId: null } : fields;
+    const task = writeRow(transaction, "tasks", validFields, {
       ...EMPTY_TASK,
       done: false,
       doneAt: null,

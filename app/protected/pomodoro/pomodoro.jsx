@@ -12,7 +12,6 @@ import Screen from "../../../components/ui/Screen.jsx";
 import ScrollBody from "../../../components/ui/ScrollBody.jsx";
 import StackHeader from "../../../components/ui/StackHeader.jsx";
 import { useI18n } from "../../../hooks/useI18n.js";
-import { useIsNotificationDenied } from "../../../hooks/useIsNotificationDenied.js";
 import { useStore } from "../../../hooks/useStore.js";
 import { MAX_FORM_WIDTH } from "../../../lib/design/tokens.js";
 import { describeTimer } from "../../../lib/pomodoro/describeTimer.js";
@@ -22,6 +21,7 @@ import {
   selectTimerSummary,
 } from "../../../lib/pomodoro/selectors.js";
 import { MS_PER_MINUTE } from "../../../lib/pomodoro/timer.js";
+import { selectReminderSettings } from "../../../lib/reminders/settings.js";
 import { useServices } from "../../../providers/ServicesProvider.jsx";
 
 const NO_TARGET = { taskId: null, missionId: null };
@@ -38,7 +38,7 @@ export default function PomodoroScreen() {
   const timer = useStore(selectTimer);
   const summary = useStore(selectTimerSummary);
   const settings = useStore(selectPomodoroSettings);
-  const isDenied = useIsNotificationDenied();
+  const { permission } = useStore(selectReminderSettings);
   const [target, setTarget] = useState(timer?.target ?? NO_TARGET);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { cycleNumber = 1, cycleCount } = timer ?? settings;
@@ -72,7 +72,7 @@ export default function PomodoroScreen() {
             onPress={() => setIsSheetOpen(true)}
           />
         </RowGroup>
-        {isDenied && (
+        {permission === "denied" && (
           <Banner icon="bell-off" message={t("pomodoro.notificationsDenied")}>
             <Button
               variant="secondary"

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { BackHandler } from "react-native";
+import { BackHandler, Keyboard } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 
 import Button from "../../../components/ui/Button.jsx";
@@ -14,6 +14,8 @@ export default function LockScreen({ error, onUnlock }) {
   useBackButton(BackHandler.exitApp);
 
   useEffect(() => {
+    // The first call blurs a TextInput whose keyboard is already hidden; the second, native editors.
+    Keyboard.dismiss();
     KeyboardController.dismiss();
   }, []);
 

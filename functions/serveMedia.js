@@ -1,9 +1,12 @@
+import { createHash } from "node:crypto";
+
 import { getBusinessReference, getErasureMarkerReference } from "./accountRows.js";
 import { assertRule, BusinessRuleError } from "./domain/errors.js";
 import { buildMediaUrl, isMediaFileName, MEDIA_REFERENCES, validateImage } from "./domain/media.js";
 
-// A Firestore document holds at most 1 MiB.
+// A Firestore document holds at most 1 MiB, and a gRPC message 4 MiB by default.
 const CHUNK_BYTES = 900_000;
+const CHUNKS_PER_COMMIT = 4;
 
 const INVALID_TOKEN_CODES = ["auth/argument-error", "auth/id-token-expired", "auth/user-not-found"];
 
@@ -30,45 +33,62 @@ async function authenticateRequest(auth, request) {
   }
 }
 
-function joinChunks(chunks) {
-  return Buffer.concat(chunks.map((chunk) => chunk.get("bytes")));
+/** Runs `callback(transaction, chunks)` on the image's chunks, unless the account is erased. */
+function runImageTransaction({ firestore, business, fileName }, callback, options) {
+  return firestore.runTransaction(async (transaction) => {
+    // The query returns chunks in document id order, which is their index order.
+    const [marker, chunks] = await Promise.all([
+      transaction.get(getErasureMarkerReference(firestore, business.id)),
+      transaction.get(business.collection("media").where("fileName", "==", fileName)),
+    ]);
+    assertRule(!marker.exists, "accountErased");
+    return callback(transaction, chunks.docs);
+  }, options);
 }
 
-/** A stored image never changes, so a repeated request writes nothing. */
-function putImage({ transaction, business, fileName, chunks, body }) {
-  validateImage(body);
-  if (chunks.length > 0) {
-    assertRule(joinChunks(chunks).equals(body), "mediaNameTaken");
-  } else {
-    for (let index = 0; index * CHUNK_BYTES < body.length; index += 1) {
-      transaction.set(business.collection("media").doc(`${fileName}_${index}`), {
-        fileName,
-        bytes: body.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES),
-      });
+/** A stored image never changes, so a repeated request writes only the chunks that are missing. */
+async function putImage(image, body) {
+  const { business, fileName } = image;
+  const { mimeType } = validateImage(body);
+  const digest = createHash("sha256").update(body).digest("hex");
+  const chunkCount = Math.ceil(body.length / CHUNK_BYTES);
+
+  function writeNextChunks(transaction, chunks) {
+    assertRule(chunks.length === 0 || chunks[0].get("digest") === digest, "mediaNameTaken");
+    const endIndex = Math.min(chunkCount, chunks.length + CHUNKS_PER_COMMIT);
+    for (let index = chunks.length; index < endIndex; index += 1) {
+      const bytes = body.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES);
+      const reference = business.collection("media").doc(`${fileName}_${index}`);
+      transaction.set(reference, { fileName, mimeType, digest, chunkCount, bytes });
     }
+    return endIndex;
   }
+
+  let storedCount = 0;
+  while (storedCount < chunkCount) storedCount = await runImageTransaction(image, writeNextChunks);
   return { url: buildMediaUrl(fileName) };
 }
 
-function getImage({ chunks }) {
-  assertRule(chunks.length > 0, "imageUnavailable");
-  return joinChunks(chunks);
+async function getImage(image) {
+  const readChunks = (_transaction, chunks) => chunks.map((chunk) => chunk.data());
+  const chunks = await runImageTransaction(image, readChunks, { readOnly: true });
+  assertRule(chunks.length === chunks[0]?.chunkCount, "imageUnavailable");
+  return { mimeType: chunks[0].mimeType, bytes: Buffer.concat(chunks.map(({ bytes }) => bytes)) };
 }
 
 /** The phone that asks may not have pulled every row that uses the image. */
-async function removeImage({ transaction, business, fileName, chunks }) {
-  const url = buildMediaUrl(fileName);
-  const references = await Promise.all(
-    MEDIA_REFERENCES.map(({ table, field }) =>
-      transaction.get(business.collection(table).where(field, "==", url).select().limit(1)),
-    ),
+function removeImage(image) {
+  const url = buildMediaUrl(image.fileName);
+  const queries = MEDIA_REFERENCES.map(({ table, field }) =>
+    image.business.collection(table).where(field, "==", url).select().limit(1),
   );
-  assertRule(
-    references.every(({ empty }) => empty),
-    "imageInUse",
-  );
-  chunks.forEach((chunk) => transaction.delete(chunk.ref));
-  return { url };
+  return runImageTransaction(image, async (transaction, chunks) => {
+    const results = await Promise.all(queries.map((query) => transaction.get(query)));
+    const isUnused = results.every(({ empty }) => empty);
+    assertRule(isUnused, "imageInUse");
+    chunks.forEach((chunk) => transaction.delete(chunk.ref));
+    return { url };
+  });
 }
 
 const OPERATIONS_BY_METHOD = { PUT: putImage, GET: getImage, DELETE: removeImage };
@@ -76,24 +96,10 @@ const OPERATIONS_BY_METHOD = { PUT: putImage, GET: getImage, DELETE: removeImage
 async function runOperation({ auth, firestore }, request) {
   const operation = OPERATIONS_BY_METHOD[request.method];
   assertRule(operation, "methodNotAllowed");
-  const uid = await authenticateRequest(auth, request);
+  const business = getBusinessReference(firestore, await authenticateRequest(auth, request));
   const fileName = request.path.split("/").pop();
   assertRule(isMediaFileName(fileName), "invalidMediaName");
-  const business = getBusinessReference(firestore, uid);
-  const body = request.rawBody ?? Buffer.alloc(0);
-
-  return firestore.runTransaction(
-    async (transaction) => {
-      // The query returns chunks in document id order, which is their index order.
-      const [marker, { docs: chunks }] = await Promise.all([
-        transaction.get(getErasureMarkerReference(firestore, uid)),
-        transaction.get(business.collection("media").where("fileName", "==", fileName)),
-      ]);
-      assertRule(!marker.exists, "accountErased");
-      return operation({ transaction, business, fileName, chunks, body });
-    },
-    { readOnly: request.method === "GET" },
-  );
+  return operation({ firestore, business, fileName }, request.rawBody ?? Buffer.alloc(0));
 }
 
 /**
@@ -109,7 +115,7 @@ export function createServeMediaHandler(dependencies) {
     });
     try {
       const result = await runOperation(dependencies, request);
-      if (Buffer.isBuffer(result)) response.type(validateImage(result).mimeType).end(result);
+      if (result.bytes) response.type(result.mimeType).end(result.bytes);
       else response.json(result);
     } catch (error) {
       if (!(error instanceof BusinessRuleError)) throw error;

@@ -1,14 +1,13 @@
 import { buildMediaUrl, validateImage } from "../../functions/domain/media.js";
 import { memoizeByObject } from "../collections.js";
-import { isConnectionError } from "../errors.js";
 import { cacheImage } from "./images.js";
 import { selectIsImageInUse, selectReferencedUrls } from "./selectors.js";
 
 // An open form can hold a picked image that no row uses yet. It is pruned after the next launch.
 const getPickedUris = memoizeByObject(() => new Set());
 
-// Prefetching asks for a failed image once per launch. Its view or export asks again, and reports.
-const getFailedUrls = memoizeByObject(() => new Set());
+// Prefetching asks only once per launch for an image that the server does not have.
+const getAbsentUrls = memoizeByObject(() => new Set());
 
 /** Writes the JPEG or PNG `bytes` to a new file of the cache, and resolves to its `localUri`. */
 export async function storeImage({ services, store, uid }, bytes) {
@@ -26,16 +25,17 @@ async function pruneFiles({ services, store }, localUris) {
 }
 
 async function prefetchImages(context, urls, signal) {
-  const failedUrls = getFailedUrls(context.store);
-  for (const url of urls.filter((candidate) => !failedUrls.has(candidate))) {
+  const absentUrls = getAbsentUrls(context.store);
+  for (const url of urls.filter((candidate) => !absentUrls.has(candidate))) {
     if (signal?.aborted) return;
     try {
       const localUri = await cacheImage(context, { url });
       // Sign-out may have cleared the cache during the download.
       if (signal?.aborted) await context.services.mediaCache.remove(localUri);
     } catch (error) {
-      if (isConnectionError(error)) return;
-      failedUrls.add(url);
+      // The next pull tries again. A view or an export that needs the image reports its absence.
+      if (error.code !== "imageUnavailable") return;
+      absentUrls.add(url);
     }
   }
 }

@@ -4,7 +4,10 @@ import { hashText } from "../agenda/hashText.js";
 import { formatDay, formatSchedule, getDeadlineTitle, getEventTitle } from "../agenda/labels.js";
 import { buildLink } from "../links/links.js";
 
-export const NOTIFICATION_ID_PREFIX = "reminder-";
+/** Returns the delivery time that a reminder's notification id holds, or NaN for any other id. */
+export function getDeliveryMs(notificationId) {
+  return Number(/^reminder-(\d+)-/.exec(notificationId)?.[1]);
+}
 
 function describeOccurrence(i18n, occurrence, { timeZone, today, isPrivate }) {
   const { eventId, start, location } = occurrence;
@@ -51,5 +54,5 @@ export function buildNotification(i18n, group, { timeZone, isPrivate }) {
   const { title, body, url } = describeGroup(i18n, descriptions);
   const channel = { id: "reminders", name: i18n.t("reminders.title") };
   const content = { date, title, body, url, channel };
-  return { id: NOTIFICATION_ID_PREFIX + hashText(JSON.stringify(content)), ...content };
+  return { id: `reminder-${group[0].dueMs}-${hashText(JSON.stringify(content))}`, ...content };
 }

@@ -1,12 +1,13 @@
 import pLimit from "p-limit";
 
+import { MINUTE_MS } from "../../functions/domain/wallClock.js";
 import { selectTimeZone } from "../business/selectors.js";
 import { selectIsLockEnabled } from "../lock/selectors.js";
 import { selectDeviceValue } from "../store/deviceState.js";
 import { isShallowEqual } from "../store/shallowEqual.js";
 import { runTransaction } from "../store/transaction.js";
 import { GROUP_WINDOW_MS, selectReminderGroups } from "./groups.js";
-import { buildNotification, NOTIFICATION_ID_PREFIX } from "./notificationContent.js";
+import { buildNotification, getDeliveryMs } from "./notificationContent.js";
 import {
   requestNotificationPermission,
   selectReminderSettings,
@@ -19,6 +20,8 @@ const EARLY_DELIVERIES_KEY = "earlyReminderDeliveries";
 const INPUT_TABLES = ["events", "followUps", "contacts", "declarations", "business"];
 // Lets the screen render a commit first, and merges the commits of a pull or an import.
 const RESCHEDULE_DELAY_MS = 300;
+// Android's battery restrictions can delay a notification that is due.
+const MAX_DELIVERY_DELAY_MS = 60 * MINUTE_MS;
 
 function selectInputs(state) {
   const tables = INPUT_TABLES.map((table) => state[table]);
@@ -64,8 +67,17 @@ async function refreshPermission(context) {
   }
 }
 
-/** Makes the scheduled reminders match the store. Other notifications are left alone. */
-export async function scheduleReminders(context, i18n, signal) {
+/** Tells whether `notificationId` is a reminder, other than one that is due and merely late. */
+function isCancellable(notificationId, nowMs) {
+  const delayMs = nowMs - getDeliveryMs(notificationId);
+  return delayMs < 0 || delayMs > MAX_DELIVERY_DELAY_MS;
+}
+
+/**
+ * Makes the scheduled reminders match the store. Other notifications are left alone. `isForced`
+ * also schedules again those that the system already lists.
+ */
+export async function scheduleReminders(context, i18n, { signal, isForced } = {}) {
   const { store, services } = context;
   await refreshPermission(context);
   const scheduledIds = await services.notifications.listScheduledIds();
@@ -78,13 +90,14 @@ export async function scheduleReminders(context, i18n, signal) {
   const plannedIds = notifications.map(({ id }) => id);
   await saveEarlyDeliveries(context, plan);
 
+  const nowMs = services.clock.getNow().getTime();
   for (const id of scheduledIds) {
-    const isStale = id.startsWith(NOTIFICATION_ID_PREFIX) && !plannedIds.includes(id);
+    const isStale = isCancellable(id, nowMs) && !plannedIds.includes(id);
     if (isStale && !signal?.aborted) await services.notifications.cancel(id);
   }
   for (const notification of notifications) {
-    const isNew = !scheduledIds.includes(notification.id);
-    if (isNew && !signal?.aborted) await services.notifications.schedule(notification);
+    const isMissing = isForced || !scheduledIds.includes(notification.id);
+    if (isMissing && !signal?.aborted) await services.notifications.schedule(notification);
   }
 }
 
@@ -98,14 +111,17 @@ export function startReminderScheduler(context, { i18n, onError }) {
   const { signal } = controller;
   const runSerially = pLimit(1);
   let inputs = selectInputs(store.getState());
+  // A forced stop on Android removes the alarms of notifications that remain listed.
+  let isForced = true;
   let timer = setTimeout(reschedule, RESCHEDULE_DELAY_MS);
 
   function reschedule() {
     clearTimeout(timer);
     timer = null;
-    runSerially(scheduleReminders, context, i18n, signal).catch((error) => {
+    runSerially(scheduleReminders, context, i18n, { signal, isForced }).catch((error) => {
       if (!signal.aborted && error.code !== "storeClosed") onError(error);
     });
+    isForced = false;
   }
 
   const unsubscribers = [

@@ -93,6 +93,8 @@ test("reminders within five minutes become one notification at the earliest time
 
 test("a reminder that was delivered with its group is not scheduled again", async () => {
   const context = await createScheduledAccount([{}, { start: "2027-01-12 14:04" }]);
+  // The system no longer lists a notification that it has delivered.
+  context.services.notifications.scheduled.clear();
   for (const now of ["2027-01-12T12:46:00Z", "2027-01-12T12:47:00Z"]) {
     context.services.clock.setNow(now);
     await scheduleReminders(context, i18n);
@@ -197,4 +199,23 @@ test("a commit to an unrelated table does not run the scheduler", async (testCon
   await runPendingWork();
 
   assert.equal(mock.callCount(), 0);
+});
+
+test("keeps a due notification that the system has not delivered yet", async () => {
+  const context = await createScheduledAccount([{}]);
+  context.services.clock.setNow("2027-01-12T12:50:00Z");
+  await scheduleReminders(context, i18n);
+  assert.deepEqual(listDates(context), ["2027-01-12T12:45:00.000Z"]);
+});
+
+test("schedules listed notifications again at start-up only", async (testContext) => {
+  const context = await createScheduledAccount([{}]);
+  const { notifications, appState } = context.services;
+  const { mock } = testContext.mock.method(notifications, "schedule");
+
+  const runPendingWork = await startScheduler(testContext, context);
+  appState.setState("active");
+  await runPendingWork();
+
+  assert.equal(mock.callCount(), notifications.scheduled.size);
 });

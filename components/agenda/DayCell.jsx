@@ -2,9 +2,9 @@ import { StyleSheet, View } from "react-native";
 
 import { useI18n } from "../../hooks/useI18n.js";
 import { getHeatLevel, HEAT_LEVELS } from "../../lib/agenda/heatmap.js";
-import { formatHours } from "../../lib/agenda/labels.js";
 import { getMonthDay } from "../../lib/agenda/repeatValues.js";
 import { TOUCH_TARGET } from "../../lib/design/tokens.js";
+import { formatMinutes } from "../../lib/timeEntries/duration.js";
 import { useTheme } from "../../providers/ThemeProvider.jsx";
 import Text from "../ui/Text.jsx";
 import Touchable from "../ui/Touchable.jsx";
@@ -17,7 +17,7 @@ function describeDay({ t, formatDate }, { date, occurrences, deadlines, bookedMi
   return [
     formatDate(date, "EEEE d MMMM"),
     t("agenda.eventCount", { count: occurrences.length }),
-    bookedMinutes > 0 && t("agenda.booked", { hours: formatHours(bookedMinutes) }),
+    bookedMinutes > 0 && t("agenda.booked", { hours: formatMinutes(bookedMinutes) }),
     deadlines.length > 0 && t("agenda.deadlineCount", { count: deadlines.length }),
   ]
     .filter(Boolean)
@@ -58,7 +58,7 @@ export default function DayCell({ day, isSelected, isToday, isMuted, isHeatmap, 
       </Text>
       {isHeatmap ? (
         <Text variant="metadata" numberOfLines={1} style={styles.hours} {...textProps}>
-          {level > 0 ? formatHours(day.bookedMinutes) : " "}
+          {level > 0 ? formatMinutes(day.bookedMinutes) : " "}
         </Text>
       ) : (
         <View style={styles.dots}>

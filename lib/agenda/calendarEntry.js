@@ -7,7 +7,6 @@ import { assertOccurrenceCount } from "./importLimits.js";
 // floating, and is several times slower.
 
 const TIME_PATTERN = /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d:\d\d)(Z)?|T::)?$/;
-const SUB_DAILY_RULE = /HOUR|MINUTE|SECOND/;
 // rrule can loop forever on a sub-daily rule with time filters.
 const UNSUPPORTED_RULE = /FREQ=(HOUR|MINUTE|SECOND)LY.*BY(HOUR|MINUTE|SECOND|SETPOS)/;
 
@@ -52,8 +51,10 @@ function getEndMs(start, end, duration) {
 function readRule(component) {
   const recur = component.getFirstPropertyValue("rrule");
   const rrule = recur?.toString() ?? null;
+  const count = recur?.count ?? 1;
+  if (count < 1) throw new RangeError(`COUNT must be positive: ${count}`);
   // A counted rule is expanded from its first start, however long ago that was.
-  if (SUB_DAILY_RULE.test(rrule)) assertOccurrenceCount(recur.count ?? 0);
+  assertOccurrenceCount(count);
   const range = component.getFirstProperty("recurrence-id")?.getParameter("range");
   if (range || component.hasProperty("exrule") || UNSUPPORTED_RULE.test(rrule)) {
     throw new RangeError(`Unsupported recurrence: RRULE ${rrule}, RANGE ${range} or an EXRULE`);

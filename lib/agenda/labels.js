@@ -43,17 +43,11 @@ export function formatSchedule(i18n, occurrence, { timeZone, today }) {
 }
 
 /** Returns the first and last days of the week of `date`, such as "4 – 10 Jan". */
-export function formatWeek({ formatDate }, date) {
+export function formatWeek({ formatDate }, date, separator = "–") {
   const firstDate = getWeekStart(date);
   const lastDate = addCalendarDays(firstDate, 6);
   const firstPattern = getMonth(firstDate) === getMonth(lastDate) ? "d" : "d MMM";
-  return `${formatDate(firstDate, firstPattern)} – ${formatDate(lastDate, "d MMM")}`;
-}
-
-/** Returns "2 h" or "2 h 30". */
-export function formatHours(minutes) {
-  const remainder = minutes % 60 === 0 ? "" : ` ${String(minutes % 60).padStart(2, "0")}`;
-  return `${Math.floor(minutes / 60)} h${remainder}`;
+  return `${formatDate(firstDate, firstPattern)} ${separator} ${formatDate(lastDate, "d MMM")}`;
 }
 
 /** Returns "New York" for "America/New_York". */

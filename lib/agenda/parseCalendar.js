@@ -30,9 +30,17 @@ function readEventOrRefuse(component, read) {
   return readOrRefuse(read, "calendarInvalidEvent", getValues);
 }
 
+/** Website templates leave spaces at the ends of lines. They are significant only before a fold. */
+function trimLineEnds(text) {
+  return text
+    .split(/\r\n?|\n/)
+    .map((line, index, lines) => (/^[ \t]/.test(lines[index + 1] ?? "") ? line : line.trimEnd()))
+    .join("\n");
+}
+
 function parseCalendars(icsText) {
   assertCalendarSize(icsText.length);
-  const text = icsText.trim();
+  const text = trimLineEnds(icsText.trim());
   assertRule(/^BEGIN:VCALENDAR/i.test(text), "notCalendar");
   const jCal = readOrRefuse(() => ICAL.parse(text), "calendarMalformed");
   const roots = typeof jCal[0] === "string" ? [jCal] : jCal;
@@ -67,6 +75,8 @@ function expandEntry(entry, replacedStarts, range) {
     start: addedStart,
     end: formatInstant(zone.toInstantMs(getWallMs(addedStart) + getWallMs(end) - getWallMs(start))),
   }));
+  // DTSTART is an occurrence even if it does not match the rule. Repeats share an `externalId`.
+  if (rrule) addedEvents.push({ start, end });
   return [{ start, end, rrule }, ...addedEvents].flatMap((event) =>
     createExpander({ ...event, excludedStarts }, zone)(range),
   );

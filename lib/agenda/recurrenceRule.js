@@ -12,9 +12,16 @@ const PERIOD_MS = {
   [RRule.MINUTELY]: MINUTE_MS,
   [RRule.SECONDLY]: 1000,
 };
+const CACHE_BLOCK_DAYS = {
+  [RRule.YEARLY]: 366,
+  [RRule.MONTHLY]: 183,
+  [RRule.WEEKLY]: 91,
+  [RRule.DAILY]: 28,
+};
 const DAY_OPTIONS = ["byweekday", "bymonthday", "byyearday", "byweekno"];
 const MAX_RESOLVED_COUNT = 1000;
 const CALENDAR_CYCLE_YEARS = 28;
+const SUB_DAILY_RULE = /HOUR|MINUTE|SECOND/;
 
 /** Returns the parts of an RRULE value by name, such as `{ FREQ: "WEEKLY", BYDAY: "MO" }`. */
 export function parseRuleParts(rrule) {
@@ -70,6 +77,32 @@ function advanceStart(options, wallMs) {
   return advanced;
 }
 
+/** Each run of rrule has a high fixed cost, so starts are computed once per block of `blockMs`. */
+function cacheStarts(computeStarts, blockMs) {
+  const startsByBlock = new Map();
+
+  function getBlockStarts(index) {
+    if (!startsByBlock.has(index)) {
+      const starts = [];
+      computeStarts(
+        index * blockMs,
+        (index + 1) * blockMs - 1,
+        (wallMs) => starts.push(wallMs) > 0,
+      );
+      startsByBlock.set(index, starts);
+    }
+    return startsByBlock.get(index);
+  }
+
+  return (minWallMs, maxWallMs, visit) => {
+    for (let index = Math.floor(minWallMs / blockMs); index * blockMs <= maxWallMs; index += 1) {
+      for (const wallMs of getBlockStarts(index)) {
+        if (wallMs >= minWallMs && (wallMs > maxWallMs || !visit(wallMs))) return;
+      }
+    }
+  };
+}
+
 function getUntilWallMs(rrule, until, toWallMs) {
   if (!until) return Infinity;
   const { UNTIL } = parseRuleParts(rrule);
@@ -92,12 +125,20 @@ export function compileRule(rrule, firstWallMs, toWallMs) {
     delete options.count;
   }
 
+  function computeStarts(minWallMs, maxWallMs, visit) {
+    const startOptions = options.count ? options : advanceStart(options, minWallMs);
+    const acceptDate = (date) => date.getTime() < minWallMs || visit(date.getTime());
+    runRule({ ...startOptions, until: new Date(maxWallMs) }, acceptDate);
+  }
+
+  // A counted rule would restart for each block, and a sub-daily one would overfill it.
+  const visitAll =
+    options.count || SUB_DAILY_RULE.test(rrule)
+      ? computeStarts
+      : cacheStarts(computeStarts, CACHE_BLOCK_DAYS[options.freq] * DAY_MS);
+
   return function visitStarts(minWallMs, maxWallMs, visit) {
-    if (lastWallMs < minWallMs) return;
-    const boundedOptions = {
-      ...(options.count ? options : advanceStart(options, minWallMs)),
-      until: new Date(Math.min(maxWallMs, lastWallMs)),
-    };
-    runRule(boundedOptions, (date) => date.getTime() < minWallMs || visit(date.getTime()));
+    const bounds = [Math.max(minWallMs, firstWallMs), Math.min(maxWallMs, lastWallMs)];
+    if (bounds[0] <= bounds[1]) visitAll(...bounds, visit);
   };
 }

@@ -56,6 +56,7 @@ test("reads a calendar shaped like Apple's", () => {
 const TEXT_VARIANTS = {
   "a byte order mark": (text) => `\ufeff${text}`,
   "LF line ends": (text) => text.replaceAll("\r\n", "\n"),
+  "spaces at the ends of lines": (text) => text.replaceAll("\r\n", "  \r\n"),
   "blank lines": (text) => text.replaceAll("BEGIN:", "\r\nBEGIN:"),
   "decomposed accents": (text) => text.normalize("NFD"),
 };
@@ -81,6 +82,13 @@ test("a floating time takes the given time zone", () => {
 test("a date without VALUE=DATE or an end lasts one day", () => {
   assert.deepEqual(describeEvents(["SUMMARY:Closed", "DTSTART:20270714"]), [
     "07-14 00:00 to 07-15 00:00 Closed",
+  ]);
+});
+
+test("a start that does not match its rule is still an occurrence", () => {
+  assert.deepEqual(describeEvents([...EVENT, "RRULE:FREQ=WEEKLY;BYDAY=MO;UNTIL=20270118"]), [
+    "01-12 14:00 to 01-12 15:00 Visit",
+    "01-18 14:00 to 01-18 15:00 Visit",
   ]);
 });
 
@@ -122,6 +130,11 @@ const dailySeries = Array.from({ length: 28 }, (_, index) => [
 
 const REFUSALS = [
   ["a web page", "<!doctype html><title>Agenda</title>", "notCalendar"],
+  [
+    "a negative count",
+    buildCalendarText([...EVENT, "RRULE:FREQ=DAILY;COUNT=-1"]),
+    "calendarInvalidEvent",
+  ],
   ["an empty file", "", "notCalendar"],
   ["a truncated file", readFixture("google").split("END:VCALENDAR")[0], "calendarMalformed"],
   [

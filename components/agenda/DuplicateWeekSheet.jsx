@@ -25,8 +25,8 @@ export default function DuplicateWeekSheet({ sourceDate, onDuplicated, onClose }
   const count = useStore(selectCopyableEvents, sourceDate).length;
   const [targetDate, setTargetDate] = useState(() => addPeriods(sourceDate, "week", 1));
   const isSameWeek = getWeekStart(targetDate) === getWeekStart(sourceDate);
-  const sourceWeek = formatWeek(i18n, sourceDate);
-  const targetWeek = formatWeek(i18n, targetDate);
+  const sourceWeek = formatWeek(i18n, sourceDate, t("agenda.duplicate.rangeSeparator"));
+  const targetWeek = formatWeek(i18n, targetDate, t("agenda.duplicate.rangeSeparator"));
 
   async function handleDuplicate() {
     const existingCount = selectWeekOccurrences(context.store.getState(), targetDate).length;

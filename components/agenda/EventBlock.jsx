@@ -12,9 +12,24 @@ import { getMinuteOffset } from "./HourSlots.jsx";
 
 const COMPACT_LINE_HEIGHT = 12;
 const LINE_HEIGHT = 18;
+const MIN_DETAILED_WIDTH = 90;
+const MIN_HORIZONTAL_WIDTH = 42;
 
-/** A block of `layOutSegments` on the hour grid. `isCompact` fits a column of the week view. */
-export default function EventBlock({ block, timeZone, isCompact }) {
+/** Returns the style that runs a one-line title down a block too narrow for a word. */
+function getVerticalTitleStyle(blockWidth, blockHeight) {
+  const length = blockHeight - 6;
+  return {
+    position: "absolute",
+    minWidth: length,
+    maxWidth: length,
+    left: (blockWidth - length) / 2 - 1,
+    top: (blockHeight - COMPACT_LINE_HEIGHT) / 2 - 1,
+    transform: [{ rotate: "90deg" }],
+  };
+}
+
+/** A block of `layOutSegments`, in a day column that is `dayWidth` wide. */
+export default function EventBlock({ block, timeZone, dayWidth }) {
   const i18n = useI18n();
   const navigation = useNavigation();
   const { colors, tones } = useTheme();
@@ -24,7 +39,11 @@ export default function EventBlock({ block, timeZone, isCompact }) {
   const tone = tones[getOccurrenceTone(occurrence)];
   const title = getEventTitle(i18n, occurrence);
   const height = getMinuteOffset(bottomMinute - topMinute);
-  const lineCount = Math.floor((height - 4) / (isCompact ? COMPACT_LINE_HEIGHT : LINE_HEIGHT));
+  const width = dayWidth / columnCount;
+  const isCompact = width < MIN_DETAILED_WIDTH;
+  const isVertical = width < MIN_HORIZONTAL_WIDTH;
+  const lineHeight = isCompact ? COMPACT_LINE_HEIGHT : LINE_HEIGHT;
+  const lineCount = isVertical ? 1 : Math.floor((height - 4) / lineHeight);
   const hasDetails = !isCompact && lineCount > 1;
   const slop = Math.max(0, (TOUCH_TARGET - height) / 2);
 
@@ -51,7 +70,11 @@ export default function EventBlock({ block, timeZone, isCompact }) {
         variant="label"
         numberOfLines={hasDetails ? lineCount - 1 : lineCount}
         maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-        style={[isCompact && styles.compactTitle, { color: tone.text }]}
+        style={[
+          isCompact && styles.compactTitle,
+          isVertical && getVerticalTitleStyle(width, height),
+          { color: tone.text },
+        ]}
       >
         {title}
       </Text>

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect, useRef } from "react";
-import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { getInstant, getMinuteOfDay } from "../../functions/domain/wallClock.js";
 import { useRefresh } from "../../hooks/useRefresh.js";
@@ -16,8 +16,15 @@ import EventBlock from "./EventBlock.jsx";
 import HourSlots, { getMinuteOffset } from "./HourSlots.jsx";
 import NowLine from "./NowLine.jsx";
 
-const WORKDAY_START_MINUTE = 8 * 60;
-const VISIBLE_PAST_MINUTES = 4 * 60;
+const EARLIEST_HOUR = 6;
+const WORKDAY_START_HOUR = 8;
+const VISIBLE_PAST_HOURS = 4;
+
+/** Returns the hour to scroll to: the start of the workday, unless that would hide `currentHour`. */
+function getFirstVisibleHour(currentHour) {
+  if (currentHour < WORKDAY_START_HOUR) return Math.max(EARLIEST_HOUR, currentHour);
+  return Math.max(WORKDAY_START_HOUR, currentHour - VISIBLE_PAST_HOURS);
+}
 
 /** One column per day of `selectDays`. A tap on a free slot creates an event at that hour. */
 export default function HourGrid({ days, today }) {
@@ -25,6 +32,7 @@ export default function HourGrid({ days, today }) {
   const { clock } = useServices();
   const refresh = useRefresh();
   const timeZone = useStore(selectTimeZone);
+  const dayWidth = (useWindowDimensions().width - HOUR_GUTTER_WIDTH) / days.length;
   const scrollViewRef = useRef(null);
   const daysRef = useRef(days);
 
@@ -41,8 +49,8 @@ export default function HourGrid({ days, today }) {
   );
 
   function scrollToWorkingHours() {
-    const recentMinute = getMinuteOfDay(clock.getNow().getTime(), timeZone) - VISIBLE_PAST_MINUTES;
-    const y = getMinuteOffset(Math.max(WORKDAY_START_MINUTE, recentMinute));
+    const currentHour = Math.floor(getMinuteOfDay(clock.getNow().getTime(), timeZone) / 60);
+    const y = getMinuteOffset(60 * getFirstVisibleHour(currentHour));
     scrollViewRef.current.scrollTo({ y, animated: false });
   }
 
@@ -63,7 +71,7 @@ export default function HourGrid({ days, today }) {
                   key={getOccurrenceKey(block.occurrence)}
                   block={block}
                   timeZone={timeZone}
-                  isCompact={days.length > 1}
+                  dayWidth={dayWidth}
                 />
               ))}
               {date === today && <NowLine timeZone={timeZone} />}

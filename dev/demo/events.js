@@ -1,6 +1,6 @@
 import { addCalendarDays, DEFAULT_TIME_ZONE } from "../../functions/domain/dates.js";
 import { getWeekdayIndex, getWeekStart } from "../../lib/agenda/periods.js";
-import { getRepeatValues } from "../../lib/agenda/repeatValues.js";
+import { getRepeatValues, listMonthlyModes } from "../../lib/agenda/repeatValues.js";
 import { buildAlignedFields } from "../../lib/agenda/series.js";
 
 const EVENTS_PER_JOB = 4;
@@ -32,7 +32,7 @@ const CURRENT_WEEK = [
 ];
 
 const SERIES = [
-  [["Plan de la semaine", "08:30", "09:30", ""], { frequency: "weekly" }],
+  [["Plan de la semaine", "08:30", "09:30", ""], { frequency: "weekly", weekdays: ["MO"] }],
   [["Point mensuel", "16:00", "17:00", "Visioconférence"], { frequency: "monthly" }],
   [["Bilan annuel", "10:00", "12:00", "Chez le client"], { frequency: "yearly" }],
 ];
@@ -89,6 +89,7 @@ export function addEvents(generator) {
     const date = pickWorkday(dayCount - 7);
     const untilDate = addCalendarDays(date, WEEKLY_SERIES_DAY_COUNT);
     const endMode = index > 0 && repeat.frequency === "weekly" ? "until" : "never";
-    addEvent(appointment, date, { repeat: { ...repeat, endMode, untilDate } });
+    const monthlyMode = listMonthlyModes(date).pop();
+    addEvent(appointment, date, { repeat: { ...repeat, monthlyMode, endMode, untilDate } });
   }
 }

@@ -96,6 +96,7 @@ export const fr = {
   },
   duplicate: {
     title: "Dupliquer la semaine",
+    rangeSeparator: "au",
     summary_one:
       "Semaine du {{week}} : {{count}} événement sera copié au même jour et à la même heure.",
     summary_other:
@@ -221,6 +222,7 @@ export const en = {
   },
   duplicate: {
     title: "Duplicate week",
+    rangeSeparator: "to",
     summary_one: "{{count}} event of {{week}} will be copied to the same day and time.",
     summary_other: "{{count}} events of {{week}} will be copied to the same days and times.",
     empty: "The week of {{week}} has no events to copy.",

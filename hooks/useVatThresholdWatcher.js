@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef } from "react";
 
 import { selectBusiness, selectToday } from "../lib/business/selectors.js";
-import { selectVisibleAlerts } from "../lib/finance/alerts.js";
+import { restoreAlert, selectAlerts } from "../lib/finance/alerts.js";
 import { refreshVatStatus } from "../lib/finance/commands.js";
 import { selectPendingVatDueDate } from "../lib/finance/vatStatus.js";
 import { selectLastSyncAt } from "../lib/sync/selectors.js";
@@ -26,11 +26,13 @@ function selectIsSwitchPending(state, today) {
 function useAlertDialog(today) {
   const { t } = useI18n();
   const navigation = useNavigation();
-  const { confirm } = useFeedback();
-  const alerts = useStore(selectVisibleAlerts, today);
+  const context = useAccount();
+  const { confirm, showError } = useFeedback();
+  const alerts = useStore(selectAlerts, today);
   const previousAlertsRef = useRef(alerts);
 
-  const announceAlert = useEffectEvent(async ({ kind, values }) => {
+  const announceAlert = useEffectEvent(async ({ id, kind, values }) => {
+    await restoreAlert(context, id);
     const isConfirmed = await confirm({
       title: t("thresholds.alertTitle"),
       message: t(`thresholds.alerts.${kind}`, values),
@@ -47,8 +49,8 @@ function useAlertDialog(today) {
     const alert = alerts.find(
       ({ id, kind }) => !previousIds.includes(id) && kind !== "vatNotCharged",
     );
-    if (alert) announceAlert(alert);
-  }, [alerts]);
+    if (alert) announceAlert(alert).catch(showError);
+  }, [alerts, showError]);
 }
 
 /** Announces threshold alerts, and switches to VAT when a new year or a pull makes it due. */

@@ -1,6 +1,7 @@
 import { useMemo } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { getYear } from "../../functions/domain/dates.js";
 import { useI18n } from "../../hooks/useI18n.js";
 import { useStore } from "../../hooks/useStore.js";
 import { SPACING } from "../../lib/design/tokens.js";
@@ -16,6 +17,7 @@ import GroupedRow from "../ui/GroupedRow.jsx";
 import ItemList from "../ui/ItemList.jsx";
 import Row from "../ui/Row.jsx";
 import ValueRow from "../ui/ValueRow.jsx";
+import EarlierTurnoverBanner from "./EarlierTurnoverBanner.jsx";
 import EntryRow from "./EntryRow.jsx";
 import SubtotalRow from "./SubtotalRow.jsx";
 
@@ -67,7 +69,12 @@ export default function LedgerList({ period, clientKey, today, onSelectEntry }) 
       renderItem={renderRow}
       getItemType={getRowType}
       ListHeaderComponent={
-        entries.length > 0 ? <PeriodTotals entries={entries} isLocked={isLocked} /> : null
+        <View style={styles.header}>
+          {!clientKey && getYear(period) === getYear(today) && (
+            <EarlierTurnoverBanner today={today} />
+          )}
+          {entries.length > 0 && <PeriodTotals entries={entries} isLocked={isLocked} />}
+        </View>
       }
       emptyState={
         <EmptyState
@@ -81,5 +88,6 @@ export default function LedgerList({ period, clientKey, today, onSelectEntry }) 
 }
 
 const styles = StyleSheet.create({
-  totals: { gap: SPACING.xxs, marginBottom: SPACING.xs },
+  header: { gap: SPACING.xs, marginBottom: SPACING.xs },
+  totals: { gap: SPACING.xxs },
 });

@@ -45,6 +45,9 @@ export default function RateProposalSheet({ today, onClose }) {
   });
   const { values } = form;
   const [firstRate, rateAfterAcre] = proposeRates(values, values.startMonth);
+  const acreHintKey = values.startDate
+    ? "declarations.rates.acreEnded"
+    : "errors.acreNeedsStartDate";
   const renderOption = (name) => (
     <SwitchField
       label={t(`declarations.rates.options.${name}.label`)}
@@ -82,7 +85,7 @@ export default function RateProposalSheet({ today, onClose }) {
       {values.hasAcre && (
         <DateField
           label={t("declarations.regime.startDate")}
-          hint={values.startDate ? undefined : t("errors.acreNeedsStartDate")}
+          hint={rateAfterAcre ? undefined : t(acreHintKey)}
           {...form.getField("startDate")}
         />
       )}

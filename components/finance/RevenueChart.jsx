@@ -71,6 +71,8 @@ export default function RevenueChart({ months, onSelectMonth }) {
           xAxisColor={colors.muted}
           rulesColor={colors.inputBorder}
           rulesType="solid"
+          // Even without animation, the library starts a timer of this length and never clears it.
+          animationDuration={0}
           disablePress
           disableScroll
         />

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { getYear } from "../../functions/domain/dates.js";
@@ -7,11 +8,13 @@ import { selectBusiness } from "../../lib/business/selectors.js";
 import { SPACING } from "../../lib/design/tokens.js";
 import { getThresholds, selectGauges } from "../../lib/finance/thresholds.js";
 import Badge from "../ui/Badge.jsx";
+import Button from "../ui/Button.jsx";
 import Card from "../ui/Card.jsx";
 import ProgressBar from "../ui/ProgressBar.jsx";
 import Row from "../ui/Row.jsx";
 import Section from "../ui/Section.jsx";
 import Text from "../ui/Text.jsx";
+import RegimeSheet from "./RegimeSheet.jsx";
 
 const BAR_COLORS = { normal: "accent", warning: "warning", exceeded: "danger" };
 const BADGE_TONES = { warning: "amber", exceeded: "red" };
@@ -46,6 +49,7 @@ export default function ThresholdGauges({ year }) {
   const { t } = useI18n();
   const business = useStore(selectBusiness);
   const gauges = useStore(selectGauges, getYear(year));
+  const [isEditingRegime, setIsEditingRegime] = useState(false);
   if (gauges.length === 0) return null;
 
   const { validFrom, proratedDayCount } = getThresholds(business, getYear(year));
@@ -58,6 +62,14 @@ export default function ThresholdGauges({ year }) {
         {t("thresholds.validFrom", { date: validFrom })}
         {proratedDayCount !== null && ` ${t("thresholds.prorated", { count: proratedDayCount })}`}
       </Text>
+      {!business.startDate && (
+        <Button
+          variant="outline"
+          label={t("thresholds.enterStartDate")}
+          onPress={() => setIsEditingRegime(true)}
+        />
+      )}
+      {isEditingRegime && <RegimeSheet onClose={() => setIsEditingRegime(false)} />}
     </Section>
   );
 }

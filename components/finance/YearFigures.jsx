@@ -5,7 +5,7 @@ import { useI18n } from "../../hooks/useI18n.js";
 import { useStore } from "../../hooks/useStore.js";
 import { SPACING } from "../../lib/design/tokens.js";
 import { selectUnpaidTotals } from "../../lib/documents/selectors.js";
-import { shiftPeriod } from "../../lib/finance/periods.js";
+import { getPeriod, shiftPeriod } from "../../lib/finance/periods.js";
 import { selectPeriodFigures } from "../../lib/finance/selectors.js";
 import Columns from "../ui/Columns.jsx";
 import FigureCard from "../ui/FigureCard.jsx";
@@ -13,6 +13,7 @@ import FigureCard from "../ui/FigureCard.jsx";
 export default function YearFigures({ year, today }) {
   const { t, formatAmount } = useI18n();
   const navigation = useNavigation();
+  const isCurrentYear = year === getPeriod(today, "year");
   const previousYear = shiftPeriod(year, -1);
   const { revenueCents, turnoverCents, contributionCents } = useStore(selectPeriodFigures, year);
   const previousFigures = useStore(selectPeriodFigures, previousYear);
@@ -41,7 +42,7 @@ export default function YearFigures({ year, today }) {
           label={t("finance.contributions")}
           value={formatAmount(contributionCents)}
           caption={t("finance.estimate")}
-          onPress={() => navigation.navigate("Declarations")}
+          onPress={() => navigation.navigate("Declarations", isCurrentYear ? {} : { year })}
         />
       </Columns>
       <Columns>

@@ -62,3 +62,8 @@ export function selectVisibleAlerts(state, today) {
 export function dismissAlert(context, alertId) {
   return saveDeviceValue(context, getDismissalKey(alertId), true);
 }
+
+/** Shows a dismissed alert again, for a threshold that is crossed anew after a reversal. */
+export function restoreAlert(context, alertId) {
+  return saveDeviceValue(context, getDismissalKey(alertId), false);
+}

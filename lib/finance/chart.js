@@ -12,5 +12,5 @@ export function calculateAxisScale(maxEuros) {
 
 /** Translucent, so that the two years differ in lightness and not only in hue. */
 export function getPreviousYearColor(colors) {
-  return `${colors.muted}80`;
+  return `${colors.muted}B3`;
 }

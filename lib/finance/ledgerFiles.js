@@ -1,7 +1,6 @@
 import { selectBusiness, selectToday } from "../business/selectors.js";
 import { buildFileName } from "../export/fileName.js";
 import { LEDGER_TITLE } from "../export/ledger/labels.js";
-import { buildLedgerHtml } from "../export/ledger/ledgerHtml.js";
 import { PDF_TYPE } from "../export/shareFile.js";
 import { selectPeriodEntries } from "./selectors.js";
 
@@ -24,6 +23,7 @@ function buildLedgerFileName(period, extension) {
 
 /** Returns the ledger of `period` as `{ fileName, content, type }`. It needs no network. */
 export async function renderLedgerPdf(context, period) {
+  const { buildLedgerHtml } = await import("../export/ledger/ledgerHtml.js");
   const html = buildLedgerHtml(readLedger(context, period));
   const content = await context.services.printer.printToPdf(html);
   return { fileName: buildLedgerFileName(period, "pdf"), content, type: PDF_TYPE };

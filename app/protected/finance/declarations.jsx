@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import ActiveFilter from "../../../components/finance/ActiveFilter.jsx";
 import DeclarationCard from "../../../components/finance/DeclarationCard.jsx";
 import EarlierTurnoverBanner from "../../../components/finance/EarlierTurnoverBanner.jsx";
 import FinanceSettings from "../../../components/finance/FinanceSettings.jsx";
@@ -14,15 +15,23 @@ import { useToday } from "../../../hooks/useToday.js";
 import { SPACING } from "../../../lib/design/tokens.js";
 import { selectDeclarationPeriods } from "../../../lib/finance/declarations.js";
 
-export default function DeclarationsScreen() {
+/** The route's optional `year` narrows the list, if that year has declarations. */
+export default function DeclarationsScreen({ navigation, route }) {
+  const year = route.params?.year;
   const { t } = useI18n();
   const today = useToday();
   const periods = useStore(selectDeclarationPeriods, today);
+  const yearPeriods = year ? periods.filter((period) => period.startsWith(year)) : [];
+  const isFiltered = yearPeriods.length > 0;
   return (
     <Screen>
-      <StackHeader title={t("declarations.title")} />
+      <StackHeader title={t("declarations.title")}>
+        {isFiltered && (
+          <ActiveFilter label={year} onClear={() => navigation.setParams({ year: undefined })} />
+        )}
+      </StackHeader>
       <ItemList
-        items={periods}
+        items={isFiltered ? yearPeriods : periods}
         keyExtractor={String}
         renderItem={(period) => <DeclarationCard period={period} today={today} />}
         ListHeaderComponent={

@@ -1,15 +1,13 @@
 import { useState } from "react";
 
+import ActiveFilter from "../../../components/finance/ActiveFilter.jsx";
 import EntrySheet from "../../../components/finance/EntrySheet.jsx";
 import ExternalReceiptSheet from "../../../components/finance/ExternalReceiptSheet.jsx";
 import LedgerExportSheet from "../../../components/finance/LedgerExportSheet.jsx";
 import LedgerList from "../../../components/finance/LedgerList.jsx";
 import PeriodStepper from "../../../components/finance/PeriodStepper.jsx";
-import Badge from "../../../components/ui/Badge.jsx";
-import Button from "../../../components/ui/Button.jsx";
 import FloatingButton from "../../../components/ui/FloatingButton.jsx";
 import IconButton from "../../../components/ui/IconButton.jsx";
-import Row from "../../../components/ui/Row.jsx";
 import Screen from "../../../components/ui/Screen.jsx";
 import Segments from "../../../components/ui/Segments.jsx";
 import StackHeader from "../../../components/ui/StackHeader.jsx";
@@ -56,14 +54,10 @@ export default function LedgerScreen({ navigation, route }) {
         />
         <PeriodStepper value={period} maxDate={today} onChange={setPeriod} />
         {Boolean(clientKey) && (
-          <Row isSpread>
-            <Badge tone="accent" icon="filter" label={t("finance.clientFilter", { clientName })} />
-            <Button
-              variant="link"
-              label={t("common.showAll")}
-              onPress={() => navigation.setParams({ clientKey: undefined })}
-            />
-          </Row>
+          <ActiveFilter
+            label={t("finance.clientFilter", { clientName })}
+            onClear={() => navigation.setParams({ clientKey: undefined })}
+          />
         )}
       </StackHeader>
       <LedgerList

@@ -18,7 +18,7 @@ export const fr = {
   showEntries: "Voir les recettes",
   mark: "Marquer déclaré",
   markAmended: "Marquer corrigé",
-  unmark: "Marquer non déclaré",
+  unmark: "Retirer la marque",
   formHint:
     "À saisir sur autoentrepreneur.urssaf.fr en euros entiers, même à zéro. Alidade ne transmet rien à l’Urssaf.",
   next: "{{period}} : {{declarableCents, amount}}",
@@ -58,6 +58,7 @@ export const fr = {
     calculate: "Calculer mon taux",
     validFrom: "Taux Urssaf en vigueur depuis le {{date, date}}, en France métropolitaine.",
     acreEnd: "Après l’Acre, dès {{startMonth, month}}",
+    acreEnded: "Avec cette date, l’Acre est déjà terminée au mois choisi.",
     apply: "Appliquer {{rate, percentage}}",
     options: {
       isCipav: { label: "Cipav", hint: "Ingénieurs-conseils, géomètres, architectes…" },
@@ -141,6 +142,7 @@ export const en = {
     calculate: "Work out my rate",
     validFrom: "URSSAF rates in force since {{date, date}}, in mainland France.",
     acreEnd: "After ACRE, from {{startMonth, month}}",
+    acreEnded: "With this date, ACRE has ended by the chosen month.",
     apply: "Apply {{rate, percentage}}",
     options: {
       isCipav: { label: "Cipav", hint: "Consulting engineers, surveyors, architects…" },

@@ -13,6 +13,7 @@ export const fr = {
   validFrom: "Chiffre d’affaires HT encaissé. Seuils en vigueur depuis le {{date, date}}.",
   prorated_one: "Première année : seuils proratisés sur {{count}} jour.",
   prorated_other: "Première année : seuils proratisés sur {{count}} jours.",
+  enterStartDate: "Première année ? Indiquer ma date de début",
   alertTitle: "Attention à vos seuils",
   alerts: {
     vatApproaching:
@@ -63,6 +64,7 @@ export const en = {
   validFrom: "Turnover collected, excluding VAT. Thresholds in force since {{date, date}}.",
   prorated_one: "First year: thresholds prorated to {{count}} day.",
   prorated_other: "First year: thresholds prorated to {{count}} days.",
+  enterStartDate: "First year? Enter my start date",
   alertTitle: "Check your thresholds",
   alerts: {
     vatApproaching:

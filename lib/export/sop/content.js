@@ -1,14 +1,15 @@
 import { fitSize } from "../../media/imageSize.js";
 import { getSopTitle, getUpdateLabel } from "../../sops/labels.js";
 import { listWrittenSteps } from "../../sops/selectors.js";
+import { replaceUnprintableCharacters } from "../printableText.js";
 
 // Two figures with their captions fit on an A4 page, in both formats.
 const MAX_FIGURE_WIDTH_PX = 600;
 const MAX_FIGURE_HEIGHT_PX = 380;
 
-/** Replaces the characters that XML forbids: one of them makes Word refuse the whole file. */
+/** One character that XML forbids makes Word refuse the whole file. A run holds no line break. */
 function sanitizeText(text) {
-  return text.replace(/[^\t\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu, " ");
+  return replaceUnprintableCharacters(text).replace(/[\r\n]+/g, " ");
 }
 
 function buildStep(t, step, index) {

@@ -6,7 +6,9 @@ import { CONTENT_WIDTH_PX, PAGE_CSS } from "../pageGeometry.js";
 const { accent, border, muted } = COLORS.light;
 
 // WebKit ignores `page-break-after: avoid`, so a heading reserves the room of its first lines.
+// It also ignores page margin boxes, so iOS prints no page number.
 const CSS = `${PAGE_CSS}
+@page { @bottom-center { content: counter(page) " / " counter(pages); font: 10px Arial; color: ${muted}; } }
 body { padding: 0 16px; font-size: 14px; line-height: 21px; overflow-wrap: anywhere; }
 header { padding: 12px 0 14px; border-bottom: 2px solid ${accent}; }
 header p, figcaption { font-size: 12px; line-height: 17px; color: ${muted}; }
@@ -19,14 +21,18 @@ figure { padding-top: 14px; text-align: center; }
 img { display: block; margin: 0 auto 6px; box-sizing: content-box; border: 1px solid ${border}; }
 .figure { page-break-inside: avoid; }`;
 
+/** For text that is already escaped, and for megabytes of base64, which need no escaping. */
+function skipEscaping(html) {
+  return markup([html]);
+}
+
 function renderStep({ heading, blocks }) {
-  // `serializeRichText` escapes the text itself, so its result is passed as a template's literal.
-  return markup`<section><h2>${heading}</h2>${markup([serializeRichText(blocks)])}</section>`;
+  return markup`<section><h2>${heading}</h2>${skipEscaping(serializeRichText(blocks))}</section>`;
 }
 
 function renderFigure({ data, size, caption }, heading) {
   return markup`<div class="figure">${heading && markup`<h2>${heading}</h2>`}<figure>
-    <img src="${data}" width="${size.width}" height="${size.height}" alt="">
+    <img src="${skipEscaping(data)}" width="${size.width}" height="${size.height}" alt="">
     <figcaption>${caption}</figcaption></figure></div>`;
 }
 

@@ -60,7 +60,7 @@ describe("DOCX", () => {
   test("keeps emoji and replaces the characters that XML forbids", async () => {
     const bytes = await exportDocx({ steps: [buildStep("", "<p>📐a\u000bb\ud83dc</p>")] });
 
-    assert.match((await readDocx(bytes)).html, /<h1>Étape 1<\/h1><p>📐a b c<\/p>/);
+    assert.match((await readDocx(bytes)).html, /<h1>Étape 1<\/h1><p>📐a b\ufffdc<\/p>/);
   });
 
   test("holds 50 images unchanged and in order", async () => {

@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 import { useI18n } from "../../hooks/useI18n.js";
 import { useImagePicker } from "../../hooks/useImagePicker.js";
 import { addSopImages, assertImageCount } from "../../lib/sops/imageCommands.js";
@@ -31,8 +33,13 @@ export default function AddImageButtons({ sopId, imageCount, onBeforeAdd }) {
           icon={icon}
           label={t(`sops.gallery.sources.${source}`)}
           onPress={() => handleAdd(source)}
+          style={styles.button}
         />
       ))}
     </Columns>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -10,7 +10,7 @@ const COMMANDS_BY_FORMAT = {
 
 function buildCss({ muted }) {
   return `
-.rich-text { box-sizing: border-box; min-width: 0; outline: 0; font-family: system-ui, sans-serif; line-height: 1.35; }
+.rich-text { box-sizing: border-box; min-width: 0; outline: 0; font-family: Helvetica, Arial, sans-serif; line-height: 1.35; }
 .rich-text > * { margin: 0; }
 .rich-text ul, .rich-text ol { margin: 0; padding-left: 24px; }
 .rich-text:empty::before { content: attr(aria-placeholder); color: ${muted}; }`;

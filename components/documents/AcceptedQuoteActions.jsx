@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { useDocumentCopy } from "../../hooks/useDocumentCopy.js";
 import { useI18n } from "../../hooks/useI18n.js";
@@ -43,11 +44,13 @@ export default function AcceptedQuoteActions({ quote, isIssuing, onIssue }) {
           label={t("documents.actions.requestDeposit")}
           isBusy={isIssuing}
           onPress={handleRequestDeposit}
+          style={styles.button}
         />
         <Button
           label={t("documents.actions.convert")}
           isDisabled={isIssuing}
           onPress={() => openFinalInvoice(quote)}
+          style={styles.button}
         />
       </Columns>
       {isDepositOpen && (
@@ -60,3 +63,8 @@ export default function AcceptedQuoteActions({ quote, isIssuing, onIssue }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Both buttons keep one height when a label wraps.
+  button: { flexGrow: 1 },
+});

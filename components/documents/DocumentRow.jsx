@@ -23,7 +23,7 @@ function describePaymentState(t, { document, status, paidCents, balanceCents }, 
 }
 
 /** A row of any document list. It opens its document. */
-export default function DocumentRow({ documentId, today }) {
+export default function DocumentRow({ documentId, today, isClientHidden }) {
   const { t, formatAmount, formatDate } = useI18n();
   const navigation = useNavigation();
   const summary = useStore(selectDocumentSummary, documentId, today);
@@ -42,9 +42,9 @@ export default function DocumentRow({ documentId, today }) {
     >
       <Row>
         <Text variant="strong" numberOfLines={1} style={styles.text}>
-          {clientName || t("documents.noClient")}
+          {isClientHidden ? t(`documents.kinds.${kind}`) : clientName || t("documents.noClient")}
         </Text>
-        <Text variant="amount">{formatAmount(document.totalInclTaxCents)}</Text>
+        <Text variant="amount">{formatAmount(summary.totalCents)}</Text>
       </Row>
       <Row>
         <Text variant="metadata" color="muted" numberOfLines={2} style={styles.text}>

@@ -13,7 +13,7 @@ export default function RelatedDocuments({ document, today }) {
     <Section title={t("documents.related")}>
       <RowGroup>
         {documents.map(({ id }) => (
-          <DocumentRow key={id} documentId={id} today={today} />
+          <DocumentRow key={id} documentId={id} today={today} isClientHidden />
         ))}
       </RowGroup>
     </Section>

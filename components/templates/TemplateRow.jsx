@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useI18n } from "../../hooks/useI18n.js";
 import { useStore } from "../../hooks/useStore.js";
-import { COLORS, RADII, SPACING } from "../../lib/design/tokens.js";
+import { COLORS, RADII } from "../../lib/design/tokens.js";
 import { selectDefaultTemplate, selectLogoSource } from "../../lib/templates/selectors.js";
 import MediaImage from "../media/MediaImage.jsx";
 import Badge from "../ui/Badge.jsx";
@@ -17,8 +17,13 @@ export default function TemplateRow({ template, onPress }) {
       title={template.name}
       subtitle={t(`templates.layoutDescriptions.${template.layout}`)}
       leading={
-        <View style={[styles.thumbnail, { backgroundColor: COLORS.light.page }]}>
-          {logo && <MediaImage source={logo} style={styles.logo} />}
+        <View style={styles.thumbnail}>
+          {logo && (
+            <MediaImage
+              source={logo}
+              style={[styles.logo, { backgroundColor: COLORS.light.page }]}
+            />
+          )}
           <View style={[styles.band, { backgroundColor: template.accentHex }]} />
         </View>
       }
@@ -36,6 +41,6 @@ export default function TemplateRow({ template, onPress }) {
 
 const styles = StyleSheet.create({
   thumbnail: { width: 48, height: 48, borderRadius: RADII.small, overflow: "hidden" },
-  logo: { height: 30, margin: SPACING.xxs },
+  logo: { height: 36 },
   band: { flex: 1 },
 });

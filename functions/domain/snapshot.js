@@ -1,6 +1,7 @@
 import { addCalendarDays } from "./dates.js";
 import { getDocumentKind } from "./documentKind.js";
 import { buildMentions } from "./mentions.js";
+import { getContactName } from "./parties.js";
 
 export const QUOTE_VALIDITY_DAYS = 30;
 
@@ -49,6 +50,16 @@ function citeDocument(document) {
   return document ? pickFields(document, ["number", "issueDate"]) : null;
 }
 
+/** A credit note goes to the party that was invoiced, even if its contact now names another. */
+function resolveClient({ contact, creditedInvoice }) {
+  const invoicedClient = creditedInvoice?.snapshot.client ?? contact;
+  const isSameParty =
+    getContactName(invoicedClient) === getContactName(contact) &&
+    invoicedClient.address.country === contact.address.country &&
+    (!invoicedClient.companyId || invoicedClient.companyId === contact.companyId);
+  return isSameParty ? contact : invoicedClient;
+}
+
 function resolveDates(draft, business, issueDate) {
   const kind = getDocumentKind(draft);
   if (kind === "quote") {
@@ -64,14 +75,14 @@ function resolveDates(draft, business, issueDate) {
 
 /** Returns `draft` as it reads on `issueDate`: default dates resolved and `snapshot` attached. */
 export function freezeDraft(draft, sources) {
-  const { business, contact, template, issueDate } = sources;
+  const { business, template, issueDate } = sources;
   return {
     ...draft,
     ...resolveDates(draft, business, issueDate),
     issueDate,
     snapshot: {
       seller: pickFields(business, SELLER_FIELDS),
-      client: pickFields(contact, CLIENT_FIELDS),
+      client: pickFields(resolveClient(sources), CLIENT_FIELDS),
       vatTreatment: draft.vatTreatment,
       mentions: buildMentions(draft, sources),
       sourceQuote: citeDocument(sources.sourceQuote),

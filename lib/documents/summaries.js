@@ -2,6 +2,8 @@ import { getDocumentKind, isIssued } from "../../functions/domain/documentKind.j
 import { sumField } from "../../functions/domain/money.js";
 import { getContactName } from "../../functions/domain/parties.js";
 import { calculateBalanceCents, getDocumentStatus } from "../../functions/domain/status.js";
+import { calculateDocumentTotals } from "../../functions/domain/totals.js";
+import { selectCurrentDeductions } from "./drafts.js";
 
 /** The tables that a document's status depends on. */
 export const STATUS_TABLES = ["documents", "quoteDecisions", "payments"];
@@ -40,6 +42,13 @@ export function requiresChorusPro({ type, snapshot }) {
   return type === "invoice" && client?.category === "publicBody" && client.address.country === "FR";
 }
 
+/** The stored total of a draft final invoice lags when one of its deposits changes. */
+function selectTotalCents(state, document) {
+  if (isIssued(document) || !document.sourceQuoteId) return document.totalInclTaxCents;
+  const deductions = selectCurrentDeductions(state, document);
+  return calculateDocumentTotals({ ...document, deductions }).totalInclTaxCents;
+}
+
 /** Returns a document with what lists and headers show about it, or undefined. */
 export function selectDocumentSummary(state, documentId, today) {
   const document = state.documents.get(documentId);
@@ -50,6 +59,7 @@ export function selectDocumentSummary(state, documentId, today) {
     kind: getDocumentKind(document),
     status: selectDocumentStatus(state, document, today),
     clientName: client ? getContactName(client) : "",
+    totalCents: selectTotalCents(state, document),
     paidCents: sumField(state.payments.findRows("documentId", documentId), "amountCents"),
     balanceCents: isPayable(document) ? selectBalanceCents(state, document) : 0,
   };

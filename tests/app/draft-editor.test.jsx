@@ -2,7 +2,12 @@ import { act, screen } from "@testing-library/react-native";
 
 import { saveContact } from "../../lib/contacts/commands.js";
 import { saveDraft } from "../../lib/documents/drafts.js";
-import { createTestAccount, openSecondPhone, synchronizeAll } from "../support/accounts.js";
+import {
+  createTestAccount,
+  openSecondPhone,
+  synchronizeAll,
+  VAT_BUSINESS,
+} from "../support/accounts.js";
 import {
   buildLine,
   createAcceptedQuote,
@@ -127,4 +132,27 @@ test("keeps a deposit requested offline as a draft", async () => {
   await tapControl("OK");
 
   await expectText("Draft deposit invoice");
+});
+
+test("changes the VAT treatment when a sale abroad is one of goods", async () => {
+  const context = await createTestAccount({ business: VAT_BUSINESS });
+  const address = { street: "Rue du Lac 3", postcode: "1207", city: "Genève", country: "CH" };
+  const { id: contactId } = await saveContact(context, { name: "Atelier Berthaud", address });
+  await createDraft(context, "invoice", { contactId });
+  await openStoredDraft(context, "Invoices");
+
+  await tapControl("More options");
+  await tapControl("Goods");
+
+  await expectText("No VAT (goods exported outside the EU)");
+});
+
+test("opens the business details from an invoice that has no IBAN", async () => {
+  const context = await createTestAccount();
+  await createDraft(context, "invoice");
+  await openStoredDraft(context, "Invoices");
+
+  await tapControl("Add your IBAN");
+
+  await expectLabel("IBAN");
 });

@@ -149,6 +149,8 @@ export const fr = {
     standard: "TVA française",
     reverseCharge: "Sans TVA (autoliquidation, UE)",
     outsideEu: "Sans TVA (client hors UE)",
+    intraEuGoods: "Sans TVA (biens livrés dans l’UE)",
+    exportGoods: "Sans TVA (biens exportés hors UE)",
     exemptTraining: "Sans TVA (formation exonérée)",
   },
   actions: {
@@ -345,6 +347,8 @@ export const en = {
     standard: "French VAT",
     reverseCharge: "No VAT (EU reverse charge)",
     outsideEu: "No VAT (client outside the EU)",
+    intraEuGoods: "No VAT (goods shipped within the EU)",
+    exportGoods: "No VAT (goods exported outside the EU)",
     exemptTraining: "No VAT (exempt training)",
   },
   actions: {

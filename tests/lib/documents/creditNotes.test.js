@@ -5,8 +5,10 @@ import fastCheck from "fast-check";
 
 import { sumTotals } from "../../../functions/domain/totals.js";
 import { updateBusiness } from "../../../lib/business/commands.js";
+import { saveContact } from "../../../lib/contacts/commands.js";
 import { createCreditNoteDraft } from "../../../lib/documents/creditNotes.js";
 import { issueDocument } from "../../../lib/documents/issue.js";
+import { convertQuote } from "../../../lib/documents/quotes.js";
 import {
   createTestAccount,
   listRows,
@@ -119,6 +121,26 @@ test("keeps the invoice's exemption after the business starts charging VAT", asy
     [vatCents, snapshot.mentions.vat],
     [0, ["TVA non applicable, article 293 B du CGI"]],
   );
+});
+
+test("addresses the party that was invoiced after its contact is corrected", async () => {
+  const { context, invoice } = await createVatInvoice(MIXED_LINES);
+  await saveContact(context, { id: invoice.contactId, company: "Berthaud Holding" });
+
+  const { snapshot } = await issueFullCreditNote(context, invoice);
+
+  assert.deepEqual(snapshot.client, invoice.snapshot.client);
+});
+
+test("lists a draft final invoice at its new total once its deposit is cancelled", async () => {
+  const context = await createTestAccount();
+  const quote = await createAcceptedQuote(context);
+  const deposit = await issueDeposit(context, quote, 30);
+  const draft = await convertQuote(context, quote.id);
+
+  await issueFullCreditNote(context, deposit);
+
+  assert.equal(getSummary(context, draft).totalCents, 145000);
 });
 
 test("credits an amount at each VAT rate", async () => {

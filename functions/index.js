@@ -34,7 +34,11 @@ function defineSchedule(schedule, handler) {
 
 export const issueNumber = defineCallable(createIssueNumberHandler(dependencies));
 
-export const serveMedia = onRequest(createServeMediaHandler(dependencies));
+// A request holds a few copies of its image, and the default is 80 requests in 256 MiB.
+export const serveMedia = onRequest(
+  { memory: "512MiB", concurrency: 16 },
+  createServeMediaHandler(dependencies),
+);
 
 export const serveCalendarFeed = onRequest(createServeCalendarFeedHandler(dependencies));
 

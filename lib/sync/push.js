@@ -10,8 +10,7 @@ import { isOpQueued, listOpWrites } from "./syncOps.js";
 const MAX_CONCURRENT_REQUESTS = 10;
 
 // Acknowledging ops in groups keeps the storage writes proportional to the queue's length.
-const MIN_OPS_PER_GROUP = 100;
-const MAX_GROUP_COUNT = 5;
+const OPS_PER_GROUP = 100;
 
 const PROBE_TIMEOUT_MS = 5000;
 
@@ -106,8 +105,7 @@ export async function pushChanges(context, backoff) {
     .getState()
     .syncOps.rows.filter((syncOp) => syncOp.attempts === 0 || backoff.isDue(syncOp.id));
   const sortedOps = sortAscending(dueOps, (syncOp) => syncOp.attempts);
-  const groupSize = Math.max(MIN_OPS_PER_GROUP, Math.ceil(dueOps.length / MAX_GROUP_COUNT));
-  for (const syncOps of chunkItems(sortedOps, groupSize)) {
+  for (const syncOps of chunkItems(sortedOps, OPS_PER_GROUP)) {
     await pushGroup(context, backoff, syncOps);
   }
 }

@@ -38,6 +38,18 @@ test("pulls a page that is larger than one storage value", async () => {
   assert.equal(listRows(context, "tasks").length, 30);
 });
 
+test("a long pull writes each row to storage only a few times", async (t) => {
+  const context = await createTestAccount();
+  seedTasks(context, 10_000);
+  const { mock } = t.mock.method(context.services.keyValueStorage, "multiSet");
+
+  await synchronizeNow(context);
+
+  const entries = mock.calls.flatMap((call) => call.arguments[0]);
+  const writtenRowCount = entries.flatMap(([, text]) => JSON.parse(text).items).length;
+  assert.ok(writtenRowCount < 30_000, `writtenRowCount is ${writtenRowCount}`);
+});
+
 test("an interrupted first pull does not open the app", async () => {
   const context = await createTestAccount();
   seedTasks(context, 600);

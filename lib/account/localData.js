@@ -22,8 +22,12 @@ async function releaseAccountData(services, uid) {
   const { state, errors } = await readRetainedTables(location);
   // A corrupt value may hold unsent changes. Their owner decides at the next sign-in.
   if (errors.length > 0) return;
-  if (selectUnsentCount(state) > 0) await resetStore(location);
-  else await removeAccountData(services, uid);
+  if (selectUnsentCount(state) === 0) {
+    await removeAccountData(services, uid);
+    return;
+  }
+  if (state.mediaFiles.rows.length === 0) await services.mediaCache.clear(uid);
+  await resetStore(location);
 }
 
 async function releaseStoredAccounts(services) {

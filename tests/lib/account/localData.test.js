@@ -5,10 +5,12 @@ import { cleanUpEndedSessions, restoreFromServer } from "../../../lib/account/lo
 import { openAccount } from "../../../lib/account/openAccount.js";
 import { LOCK_KEY, selectIsLockEnabled } from "../../../lib/lock/selectors.js";
 import { saveDeviceValue } from "../../../lib/store/deviceState.js";
+import { runTransaction } from "../../../lib/store/transaction.js";
 import { synchronizeNow } from "../../../lib/sync/commands.js";
 import { createTestAccount, listRows, openSecondPhone } from "../../support/accounts.js";
 import { createSentInvoice, payInvoice } from "../../support/billing.js";
 import { createFaultInjector, STORAGE_FACTORIES } from "../../support/fakes/nativeStorage.js";
+import { createPickedImage } from "../../support/images.js";
 import {
   corruptShard,
   getTaskTitles,
@@ -117,6 +119,21 @@ test("an ended session leaves only its unsent changes", async () => {
 
   assert.deepEqual(getTaskTitles(await openAccount(services, uid)), { unsent: "Unsent" });
 });
+
+for (const [table, expectedImageCount] of [
+  ["tasks", 0],
+  ["mediaFiles", 1],
+]) {
+  test(`an ended session with unsent ${table} keeps ${expectedImageCount} of 1 images`, async () => {
+    const context = await createTestAccount();
+    await createPickedImage(context);
+    await runTransaction(context, ({ save }) => save(table, { id: "a" }));
+
+    await cleanUpEndedSessions(context.services);
+
+    assert.equal((await context.services.mediaCache.list(context.uid)).length, expectedImageCount);
+  });
+}
 
 test("an ended session keeps a store whose queue is corrupt", async () => {
   const context = await createAccountWithUnsentChanges();

@@ -1,5 +1,8 @@
 import { FieldValue } from "firebase-admin/firestore";
 
+// Firestore's limit for one `array-contains-any` filter.
+const MAX_FILTER_VALUE_COUNT = 30;
+
 export function getBusinessReference(firestore, uid) {
   return firestore.collection("businesses").doc(uid);
 }
@@ -29,6 +32,16 @@ export function createTransactionReader(transaction, businessReference) {
     async findRows(table, field, value) {
       const query = businessReference.collection(table).where(field, "==", value);
       return (await transaction.get(query)).docs.map(readRow);
+    },
+    async findRowsContaining(table, field, values) {
+      const collection = businessReference.collection(table);
+      const reads = [];
+      for (let index = 0; index < values.length; index += MAX_FILTER_VALUE_COUNT) {
+        const chunk = values.slice(index, index + MAX_FILTER_VALUE_COUNT);
+        reads.push(transaction.get(collection.where(field, "array-contains-any", chunk)));
+      }
+      const rows = (await Promise.all(reads)).flatMap(({ docs }) => docs.map(readRow));
+      return [...new Map(rows.map((row) => [row.id, row])).values()];
     },
   };
 }

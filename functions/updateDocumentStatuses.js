@@ -12,7 +12,7 @@ const LOOKBACK_MS = 3 * 24 * 60 * 60_000;
 const AFFECTED_IDS_BY_TABLE = {
   payments: ({ documentId }) => [documentId],
   quoteDecisions: ({ id }) => [id],
-  documents: ({ creditedInvoiceId, revisedQuoteId }) => [creditedInvoiceId, revisedQuoteId],
+  documents: (row) => [row.creditedInvoiceId, row.revisedQuoteId, row.sourceQuoteId],
   tombstones: ({ table, rowId }) => (table === "quoteDecisions" ? [rowId] : []),
 };
 
@@ -48,11 +48,12 @@ async function* findCandidates(firestore, now, pageSize) {
 
 async function readStatusFacts(reader, { id, type }) {
   if (type === "quote") {
-    const [decision, revisions] = await Promise.all([
+    const [decision, revisions, quoteInvoices] = await Promise.all([
       reader.getRow("quoteDecisions", id),
       reader.findRows("documents", "revisedQuoteId", id),
+      reader.findRows("documents", "sourceQuoteId", id),
     ]);
-    return { decision, revisions };
+    return { decision, revisions, quoteInvoices };
   }
   const [payments, creditNotes] = await Promise.all([
     reader.findRows("payments", "documentId", id),

@@ -16,5 +16,9 @@ export function createStateReader(state) {
     getBusiness: () => state.business.rows[0],
     getRow: (table, id) => selectRow(state, table, id),
     findRows: (table, field, value) => selectRows(state, table, field, value),
+    findRowsContaining(table, field, values) {
+      const valueSet = new Set(values);
+      return state[table].rows.filter((row) => row[field]?.some((value) => valueSet.has(value)));
+    },
   };
 }

@@ -8,14 +8,26 @@ import { buildDeleteOp, buildUpsertOp, getRowKey, selectLocalVersion } from "../
 import { countJsonBytes } from "./storageFormat.js";
 import { DEVICE_TABLES } from "./tables.js";
 
+const SURROGATE_PATTERN = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
+
+function replaceLoneSurrogates(text) {
+  return text.replace(SURROGATE_PATTERN, (_match, pair) => pair ?? "\uFFFD");
+}
+
+/** Firestore stores neither undefined fields nor lone surrogates, such as half an emoji. */
+function normalizeRow(row) {
+  return JSON.parse(JSON.stringify(row), (_key, value) =>
+    typeof value === "string" ? replaceLoneSurrogates(value) : value,
+  );
+}
+
 function createTransaction(batch, { clock, random }) {
   const { state } = batch;
   const now = clock.getNow().toISOString();
 
-  function putVersionedRow(table, fields) {
-    const updatedAt = getNextUpdatedAt(now, selectLocalVersion(state, table, fields.id));
-    // The JSON round trip drops undefined fields, which Firestore rejects.
-    const row = JSON.parse(JSON.stringify({ ...fields, updatedAt }));
+  function putVersionedRow(table, fields, editedAt = now) {
+    const updatedAt = getNextUpdatedAt(editedAt, selectLocalVersion(state, table, fields.id));
+    const row = normalizeRow({ ...fields, updatedAt });
     assertRule(countJsonBytes(row) <= MAX_ROW_BYTES, "rowTooLarge", { max: MAX_ROW_BYTES / 1000 });
     batch.put(table, row);
     return row;
@@ -27,8 +39,11 @@ function createTransaction(batch, { clock, random }) {
     getToday: () => selectToday(state, now),
     createId: random.createId,
 
-    /** Creates a row, or merges `fields` into the row with `fields.id`. Returns the stored row. */
-    save(table, fields) {
+    /**
+     * Creates a row, or merges `fields` into the row with `fields.id`. Returns the stored row. In a
+     * conflict, the write ranks as if it were made at `editedAt`, by default now.
+     */
+    save(table, fields, { editedAt } = {}) {
       const previousRow = state[table].get(fields.id);
       const mergedRow = { ...previousRow, ...fields };
       if (dequal(mergedRow, previousRow)) return previousRow;
@@ -36,7 +51,7 @@ function createTransaction(batch, { clock, random }) {
         batch.put(table, mergedRow);
         return mergedRow;
       }
-      const row = putVersionedRow(table, mergedRow);
+      const row = putVersionedRow(table, mergedRow, editedAt);
       batch.put("syncOps", buildUpsertOp([{ table, row }]));
       return row;
     },

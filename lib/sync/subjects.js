@@ -4,7 +4,8 @@ import { getContactName } from "../../functions/domain/parties.js";
 function getRowName(state, table, row) {
   if (table === "contacts") return getContactName(row);
   const ownName = row.title ?? row.name ?? row.legalName ?? row.invoiceNumber ?? row.period;
-  const document = state.documents.get(table === "quoteDecisions" ? row.id : row.documentId);
+  const documentId = table === "quoteDecisions" ? row.id : (row.documentId ?? row.quoteId);
+  const document = state.documents.get(documentId);
   const contact = state.contacts.get(row.contactId);
   return ownName ?? document?.number ?? (contact && getContactName(contact));
 }

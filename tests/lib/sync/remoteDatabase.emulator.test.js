@@ -34,3 +34,14 @@ test("a row that the rules forbid stays queued as failed and blocks no other", a
   );
   assert.deepEqual(getTaskTitles(await openSecondPhone(context)), { valid: "Sent" });
 });
+
+test("half an emoji becomes the same replacement character on every phone", async () => {
+  const context = await createTestAccount({ backend: createEmulatorBackend() });
+  await putTask(context, "a", "Relevé\uDE00 😀\uD83D");
+
+  await synchronizeNow(context);
+
+  for (const phone of [context, await openSecondPhone(context)]) {
+    assert.deepEqual(getTaskTitles(phone), { a: "Relevé\uFFFD 😀\uFFFD" });
+  }
+});

@@ -11,6 +11,10 @@ async function issueNumber({ database, clock, uid }, { draft }) {
     getRow: (table, id) => database.getRow(uid, table, id),
     findRows: (table, field, value) =>
       database.listRows(uid, table).filter((row) => row[field] === value),
+    findRowsContaining: (table, field, values) =>
+      database
+        .listRows(uid, table)
+        .filter((row) => row[field]?.some((value) => values.includes(value))),
   };
   const response = await resolveIssueRequest(reader, draft, clock.getNow().toISOString());
   if (response.counter) {

@@ -1,15 +1,22 @@
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler } from "react-native";
 
-/** Makes Android's back button call `onPress` instead of navigating, while mounted. */
+import { useIsConcealed } from "../providers/LockProvider.jsx";
+
+/**
+ * Makes Android's back button call `onPress` instead of navigating, while mounted. The most
+ * recently mounted caller receives the press, unless the lock conceals it.
+ */
 export function useBackButton(onPress) {
-  const handlePress = useEffectEvent(onPress);
+  const isConcealed = useIsConcealed();
+  const handlePress = useEffectEvent(() => {
+    if (isConcealed) return false;
+    onPress();
+    return true;
+  });
 
   useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      handlePress();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handlePress());
     return () => subscription.remove();
   }, []);
 }

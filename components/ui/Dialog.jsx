@@ -1,9 +1,7 @@
 import { useEffect } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
-import { Modal } from "react-native-paper";
 
-import { useI18n } from "../../hooks/useI18n.js";
 import { RADII, SPACING } from "../../lib/design/tokens.js";
 import { useTheme } from "../../providers/ThemeProvider.jsx";
 import Overlay from "./Overlay.jsx";
@@ -11,7 +9,6 @@ import Text from "./Text.jsx";
 
 /** A centred card, open while mounted. `children` are its buttons. */
 export default function Dialog({ title, message, onClose, children }) {
-  const { t } = useI18n();
   const { colors } = useTheme();
 
   useEffect(() => {
@@ -19,33 +16,28 @@ export default function Dialog({ title, message, onClose, children }) {
   }, []);
 
   return (
-    <Overlay>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t("common.closeDialog")}
-        contentContainerStyle={[styles.card, { backgroundColor: colors.raisedSurface }]}
-      >
-        <ScrollView contentContainerStyle={styles.content}>
+    <Overlay title={title} onClose={onClose}>
+      <View style={styles.container}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={[styles.card, { backgroundColor: colors.raisedSurface }]}
+          contentContainerStyle={styles.content}
+        >
           <Text variant="section" role="heading">
             {title}
           </Text>
           <Text style={styles.message}>{message}</Text>
           {children}
         </ScrollView>
-      </Modal>
+      </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    alignSelf: "center",
-    width: "88%",
-    maxWidth: 420,
-    maxHeight: "90%",
-    borderRadius: RADII.dialog,
-  },
+  container: { flex: 1, alignItems: "center", justifyContent: "center", pointerEvents: "box-none" },
+  card: { flexGrow: 0, width: "88%", maxWidth: 420, maxHeight: "80%", borderRadius: RADII.dialog },
   content: { gap: SPACING.xs, padding: SPACING.lg },
   message: { marginBottom: SPACING.xs },
 });

@@ -1,7 +1,9 @@
+import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { Portal, Snackbar } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAnnouncement } from "../../hooks/useAnnouncement.js";
 import { useI18n } from "../../hooks/useI18n.js";
 import { useObservable } from "../../hooks/useObservable.js";
 import { useFeedback } from "../../providers/FeedbackProvider.jsx";
@@ -50,6 +52,17 @@ export default function FeedbackHost() {
   const dialog = useObservable(feedback.dialog);
   const message = useObservable(feedback.message);
   const { top } = useSafeAreaInsets();
+  useAnnouncement(message?.text);
+
+  // A question must not outlive the screens that asked it. An error stays for the next host.
+  useEffect(
+    () => () => {
+      const openDialog = feedback.dialog.getState();
+      if (openDialog && !openDialog.error) openDialog.close(false);
+    },
+    [feedback],
+  );
+
   return (
     <>
       {dialog && <FeedbackDialog {...dialog} />}
@@ -57,6 +70,7 @@ export default function FeedbackHost() {
         <Portal key={message.text}>
           <Snackbar
             visible
+            accessibilityLiveRegion="none"
             duration={MESSAGE_DURATION_MS}
             onDismiss={() => feedback.message.setState(null)}
             wrapperStyle={[styles.message, { top }]}

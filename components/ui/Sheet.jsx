@@ -1,8 +1,8 @@
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useLayoutEffect } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useBackButton } from "../../hooks/useBackButton.js";
 import { useConfirmDiscard } from "../../hooks/useDiscardGuard.js";
 import { useI18n } from "../../hooks/useI18n.js";
 import { RADII, SPACING } from "../../lib/design/tokens.js";
@@ -10,6 +10,7 @@ import { useTheme } from "../../providers/ThemeProvider.jsx";
 import IconButton from "./IconButton.jsx";
 import Overlay from "./Overlay.jsx";
 import Row from "./Row.jsx";
+import SheetBody from "./SheetBody.jsx";
 import Text from "./Text.jsx";
 
 /**
@@ -31,34 +32,26 @@ export default function Sheet({ title, footer, isDirty, isFullHeight, onClose, c
     if (!isDirty || (await confirmDiscard())) onClose();
   }
 
-  useBackButton(handleClose);
+  // Blurs a field behind the sheet, before the sheet's own fields mount and can take the focus.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   return (
-    <Overlay>
-      <Pressable
-        aria-hidden
-        onPress={handleClose}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-      />
+    <Overlay title={title} onClose={handleClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
       >
-        <View
-          aria-modal
-          onAccessibilityEscape={handleClose}
-          style={[styles.sheet, isFullHeight && styles.fullHeight, themedStyle]}
-        >
+        <View style={[styles.sheet, isFullHeight && styles.fullHeight, themedStyle]}>
           <Row style={styles.header}>
             <Text variant="section" role="heading" style={styles.title}>
               {title}
             </Text>
             <IconButton icon="x" label={t("common.close")} onPress={handleClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <SheetBody style={styles.content}>{children}</SheetBody>
           {footer && <View style={styles.content}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>

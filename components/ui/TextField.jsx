@@ -3,6 +3,7 @@ import { StyleSheet, TextInput } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 
 import { useAction } from "../../hooks/useAction.js";
+import { useI18n } from "../../hooks/useI18n.js";
 import { SPACING, TOUCH_TARGET } from "../../lib/design/tokens.js";
 import { useTheme } from "../../providers/ThemeProvider.jsx";
 import Field from "./Field.jsx";
@@ -58,6 +59,7 @@ export default function TextField({
   onSubmit,
   ...props
 }) {
+  const { t } = useI18n();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const { run: runSubmit } = useAction(onSubmit);
@@ -86,6 +88,8 @@ export default function TextField({
           onFocus={handleFocus}
           onBlur={handleBlur}
           submitBehavior="submit"
+          // Without it, the return button above an iOS number pad is always in English.
+          inputAccessoryViewButtonLabel={t(onSubmit ? "common.done" : "common.next")}
           keyboardAppearance={scheme}
           placeholderTextColor={colors.muted}
           cursorColor={colors.accent}

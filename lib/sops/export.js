@@ -3,7 +3,6 @@ import { selectBusiness } from "../business/selectors.js";
 import { buildFileName } from "../export/fileName.js";
 import { PDF_TYPE, shareFile } from "../export/shareFile.js";
 import { buildSopContent } from "../export/sop/content.js";
-import { buildSopHtml } from "../export/sop/sopHtml.js";
 import { readImageBytes, readImageDataUri } from "../media/images.js";
 import { selectSopImages, selectSopImageSource } from "./selectors.js";
 
@@ -16,33 +15,25 @@ const FORMATS = {
   pdf: {
     type: PDF_TYPE,
     readImage: readImageDataUri,
-    render: (content, { printer }) => printer.printToPdf(buildSopHtml(content)),
+    importBuilder: async () => (await import("../export/sop/sopPdf.js")).buildSopPdf,
   },
   docx: {
     type: DOCX_TYPE,
     readImage: readImageBytes,
-    render: async (content) => (await import("../export/sop/sopDocx.js")).buildSopDocx(content),
+    importBuilder: async () => (await import("../export/sop/sopDocx.js")).buildSopDocx,
   },
 };
 
 // The share of the progress bar that reading the images fills; rendering takes the rest.
 const READING_FRACTION = 0.8;
 
-async function readGallery(context, sopId, readImage, onProgress) {
-  const state = context.store.getState();
-  const rows = selectSopImages(state, sopId);
-  const images = [];
-  for (const row of rows) {
-    try {
-      images.push({ ...row, data: await readImage(context, selectSopImageSource(state, row.id)) });
-    } catch (error) {
-      const number = images.length + 1;
-      assertRule(error.code !== "imageUnavailable", "sopImageUnavailable", { number });
-      throw error;
-    }
-    onProgress?.((READING_FRACTION * images.length) / rows.length);
+async function loadFigure(context, figure, readImage) {
+  try {
+    return { ...figure, data: await readImage(context, figure.source) };
+  } catch (error) {
+    assertRule(error.code !== "imageUnavailable", "sopImageUnavailable", { number: figure.number });
+    throw error;
   }
-  return images;
 }
 
 /**
@@ -53,12 +44,26 @@ export async function renderSopFile(context, { sopId, format, i18n, onProgress }
   const state = context.store.getState();
   const sop = state.sops.get(sopId);
   assertRule(sop, "sopNotFound");
-  const { type, readImage, render } = FORMATS[format];
-  const images = await readGallery(context, sopId, readImage, onProgress);
+  const { type, readImage, importBuilder } = FORMATS[format];
+  const images = selectSopImages(state, sopId).map((image) => ({
+    ...image,
+    source: selectSopImageSource(state, image.id),
+  }));
   const content = buildSopContent({ sop, images, business: selectBusiness(state), i18n });
+
+  async function loadFigures(figures) {
+    const loadedFigures = [];
+    for (const figure of figures) {
+      loadedFigures.push(await loadFigure(context, figure, readImage));
+      onProgress?.((READING_FRACTION * figure.number) / images.length);
+    }
+    return loadedFigures;
+  }
+
+  const buildFile = await importBuilder();
   return {
     fileName: buildFileName(content.title, format),
-    content: await render(content, context.services),
+    content: await buildFile(content, { loadFigures, printer: context.services.printer }),
     type,
   };
 }

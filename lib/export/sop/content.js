@@ -25,15 +25,17 @@ function buildStep(t, step, index) {
 }
 
 function buildFigure(t, image, index) {
-  const name = t("sops.export.figure", { number: index + 1 });
+  const number = index + 1;
+  const name = t("sops.export.figure", { number });
   return {
-    data: image.data,
+    number,
+    source: image.source,
     size: fitSize(image, MAX_FIGURE_WIDTH_PX, MAX_FIGURE_HEIGHT_PX),
     caption: image.caption ? `${name} – ${sanitizeText(image.caption)}` : name,
   };
 }
 
-/** Returns what the PDF and the DOCX both print. Each of `images` is a row with its `data`. */
+/** Returns what the PDF and the DOCX both print. Each of `images` is a row with its `source`. */
 export function buildSopContent({ sop, images, business, i18n: { t, language } }) {
   const author = sanitizeText(business.tradeName || business.legalName);
   return {

@@ -75,9 +75,13 @@ function buildFooter() {
   return new Footer({ children: [new Paragraph({ style: "Footer", children: [pageNumber] })] });
 }
 
-/** Resolves to the DOCX bytes of `buildSopContent`'s result, whose figures hold `{ bytes }`. */
-export async function buildSopDocx(content) {
-  const { title, subtitle, author, language, steps, galleryHeading, figures } = content;
+/**
+ * Resolves to the DOCX bytes of `buildSopContent`'s result. `loadFigures(figures)` resolves to
+ * those figures with `{ bytes }` in `data`.
+ */
+export async function buildSopDocx(content, { loadFigures }) {
+  const { title, subtitle, author, language, steps, galleryHeading } = content;
+  const figures = await loadFigures(content.figures);
   const children = [
     new Paragraph({ text: title, heading: HeadingLevel.TITLE }),
     new Paragraph({ text: subtitle, style: "Subtitle" }),

@@ -6,9 +6,7 @@ import { CONTENT_WIDTH_PX, PAGE_CSS } from "../pageGeometry.js";
 const { accent, border, muted } = COLORS.light;
 
 // WebKit ignores `page-break-after: avoid`, so a heading reserves the room of its first lines.
-// It also ignores page margin boxes, so iOS prints no page number.
 const CSS = `${PAGE_CSS}
-@page { @bottom-center { content: counter(page) " / " counter(pages); font: 10px Arial; color: ${muted}; } }
 body { padding: 0 16px; font-size: 14px; line-height: 21px; overflow-wrap: anywhere; }
 header { padding: 12px 0 14px; border-bottom: 2px solid ${accent}; }
 header p, figcaption { font-size: 12px; line-height: 17px; color: ${muted}; }
@@ -36,16 +34,25 @@ function renderFigure({ data, size, caption }, heading) {
     <figcaption>${caption}</figcaption></figure></div>`;
 }
 
+function renderGallery({ figures, galleryHeading }) {
+  return figures.map((figure) => renderFigure(figure, figure.number === 1 && galleryHeading));
+}
+
+function buildPage(title, body) {
+  return buildHtmlPage({ title, css: CSS, viewportWidth: CONTENT_WIDTH_PX, body });
+}
+
 /** Returns the HTML of `buildSopContent`'s result, whose figures hold data URIs. */
-export function buildSopHtml({ title, subtitle, steps, galleryHeading, figures }) {
-  return buildHtmlPage({
-    title,
-    css: CSS,
-    viewportWidth: CONTENT_WIDTH_PX,
-    body: [
-      markup`<header><h1>${title}</h1><p>${subtitle}</p></header>`,
-      steps.map(renderStep),
-      figures.map((figure, index) => renderFigure(figure, index === 0 && galleryHeading)),
-    ],
-  });
+export function buildSopHtml(content) {
+  const { title, subtitle, steps } = content;
+  return buildPage(title, [
+    markup`<header><h1>${title}</h1><p>${subtitle}</p></header>`,
+    steps.map(renderStep),
+    renderGallery(content),
+  ]);
+}
+
+/** Like `buildSopHtml`, with the figures only. */
+export function buildGalleryHtml(content) {
+  return buildPage(content.title, renderGallery(content));
 }

@@ -9,6 +9,7 @@ import { setSopImageCaption } from "../../../lib/sops/imageCommands.js";
 import { createTestAccount, openSecondPhone, synchronizeAll } from "../../support/accounts.js";
 import { readDocx } from "../../support/docx.js";
 import { BLUE_IMAGE, createJpegBytes, RED_IMAGE } from "../../support/images.js";
+import { extractPageTexts } from "../../support/pdf.js";
 import { buildStep, createSop, exportSop } from "../../support/sops.js";
 
 const SPECIAL_TEXT = `<b>Relevé</b> & cœur "A"`;
@@ -91,7 +92,7 @@ describe("PDF", () => {
   let browser;
   let context;
 
-  const readText = (input) => execFileSync("pdftotext", ["-", "-"], { input, encoding: "utf8" });
+  const readText = (pdfBytes) => extractPageTexts(pdfBytes).join(" ");
 
   before(async () => {
     browser = await launchChromium();
@@ -112,6 +113,31 @@ describe("PDF", () => {
     const text = readText(await exportSop(context, await createSop(context, { steps }), "pdf"));
 
     assert.deepEqual(text.match(/Point\d+/g), lines);
+  });
+
+  test("numbers the figures and the pages of a long gallery continuously", async () => {
+    const images = Array(7).fill({ ...RED_IMAGE, width: 1600, height: 1200 });
+    const pdfBytes = await exportSop(context, await createSop(context, { images }), "pdf");
+
+    assert.deepEqual(
+      extractPageTexts(pdfBytes).map((text) => text.trim()),
+      [
+        "Relevé Camille Martin · Mise à jour le 8 janv. 2027 1/5",
+        "Illustrations Figure 1 Figure 2 2/5",
+        "Figure 3 Figure 4 3/5",
+        "Figure 5 Figure 6 4/5",
+        "Figure 7 5/5",
+      ],
+    );
+  });
+
+  test("keeps each print job of 50 photos within the limit of Android's web view", async () => {
+    const phone = await createTestAccount();
+    const images = Array(50).fill({ bytes: createJpegBytes(500_000), width: 1600, height: 1200 });
+    await exportSop(phone, await createSop(phone, { images }), "pdf");
+    const lengths = phone.services.printer.printedPages.map((html) => html.length);
+
+    assert.ok((Math.max(...lengths) * 4) / 3 < 20 * 2 ** 20);
   });
 
   test("prints the images in order", async () => {

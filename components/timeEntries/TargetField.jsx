@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { useI18n } from "../../hooks/useI18n.js";
 import { useStore } from "../../hooks/useStore.js";
-import { selectTargetTitle } from "../../lib/pomodoro/selectors.js";
+import { getTargetId, selectTargetTitle } from "../../lib/timeEntries/links.js";
 import { selectTargetLinks, selectTargetOptions } from "../../lib/timeEntries/targetOptions.js";
 import { useAccount } from "../../providers/AccountProvider.jsx";
 import OptionSheet from "../ui/OptionSheet.jsx";
@@ -14,10 +14,10 @@ function TargetSheet(props) {
 }
 
 /** Selects a task or a mission. `onChange` receives `{ taskId, missionId, project }`. */
-export default function TargetField({ value: { taskId, missionId }, onChange }) {
+export default function TargetField({ value, onChange }) {
   const { t } = useI18n();
   const { store } = useAccount();
-  const title = useStore(selectTargetTitle, taskId, missionId);
+  const title = useStore(selectTargetTitle, value.taskId, value.missionId);
   const [isOpen, setIsOpen] = useState(false);
   const label = t("tasks.time.target");
 
@@ -38,7 +38,7 @@ export default function TargetField({ value: { taskId, missionId }, onChange }) 
       {isOpen && (
         <TargetSheet
           title={label}
-          value={taskId ?? missionId}
+          value={getTargetId(value)}
           onSelect={handleSelect}
           onClose={() => setIsOpen(false)}
         />

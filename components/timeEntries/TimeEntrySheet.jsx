@@ -1,7 +1,9 @@
 import { useI18n } from "../../hooks/useI18n.js";
 import { useRowForm } from "../../hooks/useRowForm.js";
+import { useStore } from "../../hooks/useStore.js";
 import { deleteTimeEntry, saveTimeEntry } from "../../lib/timeEntries/commands.js";
 import { formatMinutes, parseDurationMinutes } from "../../lib/timeEntries/duration.js";
+import { selectTargetTitle } from "../../lib/timeEntries/links.js";
 import { EMPTY_TIME_ENTRY, timeEntrySchema } from "../../lib/timeEntries/schemas.js";
 import { useAccount } from "../../providers/AccountProvider.jsx";
 import { useFeedback } from "../../providers/FeedbackProvider.jsx";
@@ -34,6 +36,8 @@ export default function TimeEntrySheet({ entry, today, onClose }) {
     },
   });
   const { taskId, missionId } = form.values;
+  // The ids can refer to rows that another phone has deleted.
+  const hasTarget = useStore(selectTargetTitle, taskId, missionId) !== "";
   const minutes = parseDurationMinutes(form.values.minutes);
 
   return (
@@ -57,7 +61,7 @@ export default function TimeEntrySheet({ entry, today, onClose }) {
         <DateField label={t("tasks.time.date")} maxDate={today} {...form.getField("date")} />
       </Columns>
       <TargetField value={form.values} onChange={form.setValues} />
-      {!taskId && !missionId && <ProjectField {...form.getField("project")} />}
+      {!hasTarget && <ProjectField {...form.getField("project")} />}
       <TextField
         label={t("tasks.time.note")}
         placeholder={t("common.optional")}

@@ -2,6 +2,7 @@ import { MAX_QUANTITY_DECIMALS } from "../../functions/domain/limits.js";
 import { calculateLineCents, prorateCents, sumField } from "../../functions/domain/money.js";
 import { groupItems } from "../collections.js";
 import { getFormatters } from "../i18n/formatters.js";
+import { TIME_LINE_ID } from "../timeEntries/billedEntries.js";
 import { formatMinutes } from "../timeEntries/duration.js";
 
 // Documents are in French, whatever the app's language.
@@ -43,7 +44,7 @@ export function buildTimeLine({ tasks }, mission, entries) {
   const minutes = sumField(entries, "minutes");
   const { qty, amountCents } = priceMinutes(minutes, mission);
   const line = {
-    id: "time",
+    id: TIME_LINE_ID,
     description: [
       mission.title,
       `Temps passé\u00a0: ${formatMinutes(minutes)} à ${describeRate(mission)}`,

@@ -1,12 +1,12 @@
 import { assertRule } from "../../functions/domain/errors.js";
+import { MINUTE_MS } from "../../functions/domain/wallClock.js";
 import { writeRow } from "../rowCommands.js";
 import { saveDeviceValue } from "../store/deviceState.js";
 import { runTransaction } from "../store/transaction.js";
-import { resolveEntryLinks } from "../timeEntries/commands.js";
+import { resolveEntryLinks, selectTargetTitle } from "../timeEntries/links.js";
 import {
   POMODORO_SETTINGS_KEY,
   selectPomodoroSettings,
-  selectTargetTitle,
   selectTimer,
   TIMER_KEY,
 } from "./selectors.js";
@@ -14,7 +14,6 @@ import {
   advanceTimer,
   createWorkTimer,
   getRemainingMs,
-  MS_PER_MINUTE,
   toPausedTimer,
   toResumedTimer,
 } from "./timer.js";
@@ -23,7 +22,7 @@ import {
 function logWorkInterval(transaction, workTimer) {
   const { state, now } = transaction;
   const { target, startedAt, durationMs } = workTimer;
-  const minutes = Math.floor((durationMs - getRemainingMs(workTimer, now)) / MS_PER_MINUTE);
+  const minutes = Math.floor((durationMs - getRemainingMs(workTimer, now)) / MINUTE_MS);
   if (minutes < 1) return 0;
   const links = resolveEntryLinks(state, target);
   // As for stored entries, a deleted task becomes the note, and a deleted mission the project.

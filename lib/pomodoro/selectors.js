@@ -1,4 +1,6 @@
+import { selectIsLockEnabled } from "../lock/selectors.js";
 import { selectDeviceValue } from "../store/deviceState.js";
+import { selectTargetTitle } from "../timeEntries/links.js";
 import { DEFAULT_POMODORO_SETTINGS } from "./schemas.js";
 
 export const TIMER_KEY = "pomodoroTimer";
@@ -13,16 +15,16 @@ export function selectTimer(state) {
   return selectDeviceValue(state, TIMER_KEY) ?? null;
 }
 
-/** Returns the title of the task `taskId`, else of the mission `missionId`, else "". */
-export function selectTargetTitle({ tasks, missions }, taskId, missionId) {
-  return (tasks.get(taskId) ?? missions.get(missionId))?.title ?? "";
-}
-
-/** Returns what the timer bar and the lock screen show, or null. `title` can be "". */
+/** Returns what the timer bar and the dial show, or null. `title` can be "". */
 export function selectTimerSummary(state) {
   const timer = selectTimer(state);
   if (!timer) return null;
   const { phase, status, durationMs, endsAt, remainingMs, target } = timer;
   const title = selectTargetTitle(state, target.taskId, target.missionId) || target.title;
   return { phase, status, title, durationMs, endsAt, remainingMs };
+}
+
+/** Returns the title of an existing timer for display outside the app: "" when the lock is on. */
+export function selectPublicTimerTitle(state) {
+  return selectIsLockEnabled(state) ? "" : selectTimerSummary(state).title;
 }

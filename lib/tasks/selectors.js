@@ -1,7 +1,7 @@
+import { getInstant } from "../../functions/domain/wallClock.js";
 import { selectTimeZone } from "../business/selectors.js";
 import { sortAscending, sortDescending } from "../collections.js";
 import { createSelector } from "../store/createSelector.js";
-import { getMidnightInstant } from "../timeEntries/periods.js";
 import { groupByProject, selectProject } from "./projects.js";
 
 /** Sorts by due date, then in order of creation. Tasks without a due date come last. */
@@ -15,7 +15,7 @@ export const selectDueTasks = createSelector(["tasks"], (tasks, date) =>
 );
 
 export const selectOpenTasks = createSelector(["tasks"], (tasks) =>
-  sortByDueDate(tasks.rows.filter((task) => !task.done)),
+  sortByDueDate(tasks.findRows("done", false)),
 );
 
 /** Returns the done tasks, the most recently ticked first. */
@@ -26,7 +26,7 @@ export const selectDoneTasks = createSelector(["tasks"], (tasks) =>
 const selectGroupsSince = createSelector(
   ["tasks", "missions", "contacts"],
   (tasks, missions, contacts, today, timeZone) => {
-    const minDoneAt = getMidnightInstant(today, timeZone);
+    const minDoneAt = getInstant({ date: today }, timeZone);
     return groupByProject(
       sortByDueDate(tasks.rows.filter((task) => !task.done || task.doneAt >= minDoneAt)),
       (task) => selectProject({ missions, contacts }, task),

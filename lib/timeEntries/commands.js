@@ -1,22 +1,12 @@
-import { fromZonedTime } from "date-fns-tz/fromZonedTime";
-
 import { isCalendarDate } from "../../functions/domain/dates.js";
 import { assertRule } from "../../functions/domain/errors.js";
+import { getInstant } from "../../functions/domain/wallClock.js";
 import { selectTimeZone } from "../business/selectors.js";
 import { getExistingRow, writeRow } from "../rowCommands.js";
 import { runTransaction } from "../store/transaction.js";
 import { selectEntryInvoice } from "./billedEntries.js";
+import { resolveEntryLinks } from "./links.js";
 import { EMPTY_TIME_ENTRY } from "./schemas.js";
-
-/** Returns an entry's references, without those to deleted rows. A task imposes its mission. */
-export function resolveEntryLinks({ tasks, missions }, { taskId, missionId, project }) {
-  const task = tasks.get(taskId);
-  return {
-    taskId: task?.id ?? null,
-    missionId: missions.get(task ? task.missionId : missionId)?.id ?? null,
-    project: task?.project ?? project ?? "",
-  };
-}
 
 /** A manual entry has no time of day: it starts now if `date` is today, otherwise at noon. */
 function getEntryStart(transaction, date) {
@@ -24,7 +14,7 @@ function getEntryStart(transaction, date) {
   assertRule(isCalendarDate(date), "invalidDate");
   assertRule(date <= today, "timeEntryInFuture");
   if (date === today) return transaction.now;
-  return fromZonedTime(`${date}T12:00`, selectTimeZone(transaction.state)).toISOString();
+  return getInstant({ date, time: "12:00" }, selectTimeZone(transaction.state));
 }
 
 function assertUnbilled(state, entryId) {

@@ -1,15 +1,14 @@
 import { object, string } from "yup";
 
+import { DAY_MINUTES } from "../../functions/domain/wallClock.js";
 import { defineNumber, defineText, REQUIRED } from "../forms/fields.js";
 import { parseDurationMinutes } from "./duration.js";
-
-const MAX_ENTRY_MINUTES = 24 * 60;
 
 export const timeEntrySchema = object({
   minutes: defineNumber({
     parse: parseDurationMinutes,
     formatCode: "invalidTimeSpent",
-    isInRange: (value) => value >= 1 && value <= MAX_ENTRY_MINUTES,
+    isInRange: (value) => value >= 1 && value <= DAY_MINUTES,
     rangeMessage: { code: "timeSpentOutOfRange" },
   }).required(REQUIRED),
   date: string().required(REQUIRED),

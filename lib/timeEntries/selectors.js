@@ -1,5 +1,5 @@
-import { getCalendarDate } from "../../functions/domain/dates.js";
 import { sumField } from "../../functions/domain/money.js";
+import { getWallClock } from "../../functions/domain/wallClock.js";
 import { selectTimeZone } from "../business/selectors.js";
 import { sortDescending } from "../collections.js";
 import { createSelector } from "../store/createSelector.js";
@@ -48,7 +48,7 @@ export function selectWeekTotals(state, date) {
 /** Returns what a list shows about `entry`. */
 export function selectEntrySummary(state, entry) {
   return {
-    date: getCalendarDate(entry.start, selectTimeZone(state)),
+    date: getWallClock(entry.start, selectTimeZone(state)).date,
     taskTitle: state.tasks.get(entry.taskId)?.title ?? "",
     projectName: selectEntryProject(state, entry).name,
     invoice: selectEntryInvoice(state, entry.id),

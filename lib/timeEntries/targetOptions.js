@@ -3,7 +3,7 @@ import { normalizeText } from "../search.js";
 import { createSelector } from "../store/createSelector.js";
 import { selectProject } from "../tasks/projects.js";
 import { selectOpenTasks } from "../tasks/selectors.js";
-import { resolveEntryLinks } from "./commands.js";
+import { resolveEntryLinks } from "./links.js";
 
 /** Returns the picker options of what time can be logged to: the open tasks, then the missions. */
 export const selectTargetOptions = createSelector(

@@ -65,7 +65,8 @@ service cloud.firestore {
 
     function isReadableTable(table) {
       return isMutableTable(table)
-        || table in ['payments', 'ledgerEntries', 'counters', 'calendarFeed', 'tombstones'];
+        || table in ['quoteSignatures', 'payments', 'ledgerEntries']
+        || table in ['counters', 'calendarFeed', 'tombstones'];
     }
 
     function isMutableRow(table) {
@@ -107,6 +108,7 @@ service cloud.firestore {
         : table == 'contacts' ? isContact(row)
         : table == 'templates' ? isTemplate(row)
         : table == 'quoteDecisions' ? isQuoteDecision(row)
+        : table == 'quoteSignatures' ? isQuoteSignature(row)
         : table == 'payments' ? isPayment(row)
         : table == 'ledgerEntries' ? isLedgerEntry(row)
         : table == 'paymentReminders' ? isPaymentReminder(row)
@@ -236,13 +238,17 @@ service cloud.firestore {
     }
 
     function isQuoteDecision(row) {
-      return hasOnlyFields(row, [
-          'outcome', 'date', 'signerName', 'signature'
-        ])
-        && row.outcome in ['accepted', 'rejected', 'replaced']
+      return hasOnlyFields(row, ['outcome', 'date'])
+        && row.outcome in ['accepted', 'rejected']
+        && isDate(row.date);
+    }
+
+    function isQuoteSignature(row) {
+      return hasOnlyFields(row, ['quoteId', 'date', 'signerName', 'signature'])
+        && isId(row.quoteId)
         && isDate(row.date)
-        && isOptionalText(row.get('signerName', null), 200)
-        && isOptionalText(row.get('signature', null), 100000);
+        && isName(row.signerName)
+        && isText(row.signature, 100000);
     }
 
     function isPayment(row) {

@@ -1,5 +1,5 @@
 /** Synced tables whose rows are never updated or deleted. */
-export const CREATE_ONLY_TABLES = ["payments", "ledgerEntries"];
+export const CREATE_ONLY_TABLES = ["quoteSignatures", "payments", "ledgerEntries"];
 
 /** Tables that the phone writes and pushes. */
 export const PUSHED_TABLES = [

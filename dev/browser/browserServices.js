@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { browserLocalPersistence } from "firebase/auth";
 
+import { STACK_SCREENS } from "../../app/protected/routes.js";
 import { appState } from "../../services/appState.js";
 import { clock } from "../../services/clock.js";
 import { createFakeDeviceServices } from "../fakes/fakeDeviceServices.js";
@@ -9,6 +10,9 @@ import { mediaServices } from "./media.js";
 import { browserViews } from "./views.jsx";
 
 // Stand-ins for the phone's services, so that a browser can render the screens for screenshots.
+
+// The screenshot script checks that each of these has a scene.
+globalThis.stackRouteNames = Object.keys(STACK_SCREENS);
 
 export function createAuthPersistence() {
   return browserLocalPersistence;

@@ -6,6 +6,9 @@ import { MESSAGES_BY_FEATURE } from "./messageCatalog.js";
 
 export const LANGUAGES = ["fr", "en"];
 
+// A field error is a plain object, without a name.
+const APP_ERROR_NAMES = [undefined, "BusinessRuleError", "ServiceError"];
+
 // French puts a space before high punctuation and inside guillemets, where a line must not break.
 const frenchSpacing = {
   type: "postProcessor",
@@ -36,6 +39,10 @@ export function createI18n(language) {
     lng: language,
     resources: { [language]: { translation: buildMessages(language) } },
     postProcess: language === "fr" && frenchSpacing.name,
+    saveMissing: true,
+    saveMissingPlurals: false,
+    // The screen tests and the screenshot script fail on this line.
+    missingKeyHandler: (_languages, _namespace, key) => console.error(`Missing message: ${key}`),
     initAsync: false,
     interpolation: { escapeValue: false },
   });
@@ -50,5 +57,9 @@ export function createI18n(language) {
 
 /** Returns the user's message for a thrown error or a field error (`{ code, values }`). */
 export function describeError(t, error) {
-  return t([`errors.${error.code}`, "errors.unexpected"], { replace: error.values });
+  const key = `errors.${error.code}`;
+  const options = { replace: error.values, defaultValue: t("errors.unexpected") };
+  // A library's own error codes have no message, so their absence is not reported.
+  const isAppError = error.code && APP_ERROR_NAMES.includes(error.name);
+  return t(isAppError ? key : [key, "errors.unexpected"], options);
 }

@@ -14,4 +14,10 @@ configure({ asyncUtilTimeout: 20_000 });
 // Sync and autosave update the screens between a test's steps, as they do on a phone.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  jest.spyOn(console, "error").mockClear();
+});
+
+afterEach(() => {
+  const lines = console.error.mock?.calls.map(([line]) => String(line)) ?? [];
+  expect(lines.filter((line) => line.startsWith("Missing message"))).toEqual([]);
 });

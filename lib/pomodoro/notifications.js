@@ -1,15 +1,15 @@
+import { MINUTE_MS } from "../../functions/domain/wallClock.js";
 import { buildLink } from "../links/links.js";
-import { selectIsLockEnabled } from "../lock/selectors.js";
-import { requestNotificationPermission } from "../reminders/settings.js";
-import { selectTimer, selectTimerSummary } from "./selectors.js";
-import { createBreakTimer, MS_PER_MINUTE } from "./timer.js";
+import { requestNotificationPermission, selectReminderSettings } from "../reminders/settings.js";
+import { selectPublicTimerTitle, selectTimer } from "./selectors.js";
+import { createBreakTimer } from "./timer.js";
 
 const NOTIFICATION_IDS = { work: "pomodoro-work", break: "pomodoro-break" };
 
 function buildNotification({ phase, endsAt, breakDurationMs }, targetTitle, t) {
   const kind = phase === "work" ? "work" : "break";
   const instruction = t(`pomodoro.ended.${kind}.body`, {
-    minutes: breakDurationMs / MS_PER_MINUTE,
+    minutes: breakDurationMs / MINUTE_MS,
   });
   return {
     id: NOTIFICATION_IDS[kind],
@@ -21,12 +21,20 @@ function buildNotification({ phase, endsAt, breakDurationMs }, targetTitle, t) {
   };
 }
 
+/** After one refusal, Android still reports "undetermined", because it allows a second prompt. */
+export function selectIsPermissionRefused(state) {
+  const { permission, hasRequestedPermission } = selectReminderSettings(state);
+  return permission === "denied" || (permission === "undetermined" && hasRequestedPermission);
+}
+
+/** Resolves to whether notifications are allowed. Prompts unless the user has already answered. */
 async function obtainPermission(context) {
-  const { notifications } = context.services;
-  if ((await notifications.getPermission()) === "undetermined") {
+  const { store } = context;
+  const isGranted = () => selectReminderSettings(store.getState()).permission === "granted";
+  if (!isGranted() && !selectIsPermissionRefused(store.getState())) {
     await requestNotificationPermission(context);
   }
-  return notifications.getPermission();
+  return isGranted();
 }
 
 /**
@@ -41,9 +49,9 @@ export async function syncTimerNotifications(context, t) {
     for (const id of Object.values(NOTIFICATION_IDS)) await notifications.cancel(id);
     return;
   }
-  if (timer.status === "finished" || (await obtainPermission(context)) !== "granted") return;
+  if (timer.status === "finished" || !(await obtainPermission(context))) return;
 
-  const targetTitle = selectIsLockEnabled(state) ? "" : selectTimerSummary(state).title;
+  const targetTitle = selectPublicTimerTitle(state);
   const intervals = timer.phase === "work" ? [timer, createBreakTimer(timer)] : [timer];
   const now = clock.getNow().toISOString();
   for (const interval of intervals.filter(({ endsAt }) => endsAt > now)) {

@@ -1,10 +1,10 @@
+import { MINUTE_MS } from "../../functions/domain/wallClock.js";
+
 // A timer is an immutable value made of timestamps, so nothing has to run while the app is closed.
 // `now` is an ISO instant. `endsAt` is null while paused, and `remainingMs` is null otherwise.
 
-export const MS_PER_MINUTE = 60_000;
-
 // After this much idle time, the next work interval is the first of a new series.
-const SERIES_TIMEOUT_MS = 120 * MS_PER_MINUTE;
+const SERIES_TIMEOUT_MS = 120 * MINUTE_MS;
 
 function addMilliseconds(instant, durationMs) {
   return new Date(Date.parse(instant) + durationMs).toISOString();
@@ -28,7 +28,7 @@ function getNextCycleNumber(previousTimer, now) {
 export function createWorkTimer({ target, settings, previousTimer, now }) {
   const cycleNumber = Math.min(getNextCycleNumber(previousTimer, now), settings.cycleCount);
   const breakPhase = cycleNumber === settings.cycleCount ? "longBreak" : "shortBreak";
-  const durationMs = settings.workMinutes * MS_PER_MINUTE;
+  const durationMs = settings.workMinutes * MINUTE_MS;
   return {
     phase: "work",
     status: "running",
@@ -40,7 +40,7 @@ export function createWorkTimer({ target, settings, previousTimer, now }) {
     endsAt: addMilliseconds(now, durationMs),
     remainingMs: null,
     breakPhase,
-    breakDurationMs: settings[`${breakPhase}Minutes`] * MS_PER_MINUTE,
+    breakDurationMs: settings[`${breakPhase}Minutes`] * MINUTE_MS,
   };
 }
 

@@ -1,7 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { createFakeNotifications } from "../../dev/fakes/notifications.js";
-import { MS_PER_MINUTE } from "../../lib/pomodoro/timer.js";
+import { MINUTE_MS } from "../../functions/domain/wallClock.js";
+import { pauseTimer, startTimer } from "../../lib/pomodoro/commands.js";
+import { saveTask } from "../../lib/tasks/commands.js";
 import { createTestAccount } from "../support/accounts.js";
 import {
   expectText,
@@ -16,7 +18,7 @@ import {
 /** Unmounts the app, lets `minutes` pass and starts it again on the same storage. */
 function relaunchAfter({ services }, minutes) {
   screen.unmount();
-  services.clock.advance(minutes * MS_PER_MINUTE);
+  services.clock.advance(minutes * MINUTE_MS);
   renderApp(services);
 }
 
@@ -31,7 +33,7 @@ test("a timer killed at 10:05 shows 13:00 at 10:12, and has logged 25 minutes at
   const context = await openPomodoro();
   await tapControl("Start");
   await findControl("Pause");
-  context.services.clock.advance(5 * MS_PER_MINUTE);
+  context.services.clock.advance(5 * MINUTE_MS);
   await expectText("20:00");
 
   relaunchAfter(context, 7);
@@ -73,10 +75,44 @@ test("a stop at 59 seconds says that nothing was logged", async () => {
   await expectText("Under a minute: nothing was logged.");
 });
 
-test("says that nothing will ring when notifications are refused", async () => {
-  await openPomodoro({ notifications: createFakeNotifications({ promptAnswer: "denied" }) });
+test.each(["denied", "undetermined"])(
+  "says that nothing will ring after the answer %s",
+  async (promptAnswer) => {
+    await openPomodoro({ notifications: createFakeNotifications({ promptAnswer }) });
 
-  await tapControl("Start");
+    await tapControl("Start");
 
-  await expectText(/^Notifications are off, so nothing will ring/);
+    await expectText(/^Notifications are off, so nothing will ring/);
+  },
+);
+
+/** Opens the To-do tab with the task "Relire" paused after 10 minutes, and the task "Imprimer". */
+async function openTasksWithPausedTimer() {
+  const context = await createTestAccount();
+  await saveTask(context, { title: "Imprimer" });
+  await startTimer(context, { taskId: (await saveTask(context, { title: "Relire" })).id });
+  context.services.clock.advance(10 * MINUTE_MS);
+  await pauseTimer(context);
+  await launchApp(context);
+  await tapControl("To-do");
+  return context;
+}
+
+test("the play button of the timed task resumes its interval", async () => {
+  await openTasksWithPausedTimer();
+
+  await tapControl("Start a Pomodoro: Relire");
+
+  await findControl("Pause");
+  await expectText("15:00");
+});
+
+test("the play button of another task logs the interval and starts a new one", async () => {
+  const context = await openTasksWithPausedTimer();
+
+  await tapControl("Start a Pomodoro: Imprimer");
+  await tapControl("Switch");
+
+  await expectText("25:00");
+  expect((await readStoredState(context)).timeEntries.rows).toMatchObject([{ minutes: 10 }]);
 });

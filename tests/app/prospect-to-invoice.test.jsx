@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE } from "../../lib/pomodoro/timer.js";
+import { MINUTE_MS } from "../../functions/domain/wallClock.js";
 import { createTestAccount } from "../support/accounts.js";
 import {
   expectLabel,
@@ -35,7 +35,7 @@ test("a prospect's quote becomes a mission, whose timed task becomes an invoice"
 
   await tapControl("Start a Pomodoro: Nettoyer les points GPS");
   await expectText("25:00");
-  context.services.clock.advance(25 * MS_PER_MINUTE);
+  context.services.clock.advance(25 * MINUTE_MS);
   await expectText("Short break");
   await tapControl("Back");
 

@@ -11,24 +11,24 @@ import RowGroup from "../../../components/ui/RowGroup.jsx";
 import Screen from "../../../components/ui/Screen.jsx";
 import ScrollBody from "../../../components/ui/ScrollBody.jsx";
 import StackHeader from "../../../components/ui/StackHeader.jsx";
+import { MINUTE_MS } from "../../../functions/domain/wallClock.js";
 import { useI18n } from "../../../hooks/useI18n.js";
 import { useStore } from "../../../hooks/useStore.js";
 import { MAX_FORM_WIDTH } from "../../../lib/design/tokens.js";
 import { describeTimer } from "../../../lib/pomodoro/describeTimer.js";
+import { selectIsPermissionRefused } from "../../../lib/pomodoro/notifications.js";
 import {
   selectPomodoroSettings,
   selectTimer,
   selectTimerSummary,
 } from "../../../lib/pomodoro/selectors.js";
-import { MS_PER_MINUTE } from "../../../lib/pomodoro/timer.js";
-import { selectReminderSettings } from "../../../lib/reminders/settings.js";
 import { useServices } from "../../../providers/ServicesProvider.jsx";
 
 const NO_TARGET = { taskId: null, missionId: null };
 
 /** Returns the summary that the dial shows before the first interval. */
 function buildIdleSummary({ workMinutes }) {
-  const durationMs = workMinutes * MS_PER_MINUTE;
+  const durationMs = workMinutes * MINUTE_MS;
   return { phase: "work", status: "paused", durationMs, remainingMs: durationMs };
 }
 
@@ -38,7 +38,7 @@ export default function PomodoroScreen() {
   const timer = useStore(selectTimer);
   const summary = useStore(selectTimerSummary);
   const settings = useStore(selectPomodoroSettings);
-  const { permission } = useStore(selectReminderSettings);
+  const isPermissionRefused = useStore(selectIsPermissionRefused);
   const [target, setTarget] = useState(timer?.target ?? NO_TARGET);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { cycleNumber = 1, cycleCount } = timer ?? settings;
@@ -72,7 +72,7 @@ export default function PomodoroScreen() {
             onPress={() => setIsSheetOpen(true)}
           />
         </RowGroup>
-        {permission === "denied" && (
+        {isPermissionRefused && (
           <Banner icon="bell-off" message={t("pomodoro.notificationsDenied")}>
             <Button
               variant="secondary"

@@ -6,6 +6,11 @@ export const fr = {
   start: "Démarrer",
   startNext: "Démarrer le cycle suivant",
   startOn: "Lancer un Pomodoro : {{title}}",
+  switch: {
+    title: "Un Pomodoro est déjà en cours",
+    message: "L’arrêter pour lancer celui-ci ? Les minutes déjà passées seront enregistrées.",
+    confirm: "Changer",
+  },
   pause: "Pause",
   resume: "Reprendre",
   stop: "Arrêter",
@@ -42,6 +47,11 @@ export const en = {
   start: "Start",
   startNext: "Start the next cycle",
   startOn: "Start a Pomodoro: {{title}}",
+  switch: {
+    title: "A Pomodoro is already in progress",
+    message: "Stop it and start this one? The minutes already spent will be logged.",
+    confirm: "Switch",
+  },
   pause: "Pause",
   resume: "Resume",
   stop: "Stop",

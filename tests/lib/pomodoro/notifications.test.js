@@ -1,12 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { MINUTE_MS } from "../../../functions/domain/wallClock.js";
 import { createFakeNotifications } from "../../../dev/fakes/notifications.js";
 import { createI18n } from "../../../lib/i18n/createI18n.js";
 import { LOCK_KEY } from "../../../lib/lock/selectors.js";
 import { pauseTimer, resumeTimer, startTimer } from "../../../lib/pomodoro/commands.js";
 import { syncTimerNotifications } from "../../../lib/pomodoro/notifications.js";
-import { MS_PER_MINUTE } from "../../../lib/pomodoro/timer.js";
 import { saveDeviceValue } from "../../../lib/store/deviceState.js";
 import { saveTask } from "../../../lib/tasks/commands.js";
 import { createTestAccount } from "../../support/accounts.js";
@@ -37,7 +37,7 @@ test("a pause cancels both notifications, and resuming postpones them", async ()
 
   await pauseTimer(context);
   assert.deepEqual(await listScheduledValues(context, "date"), []);
-  context.services.clock.advance(10 * MS_PER_MINUTE);
+  context.services.clock.advance(10 * MINUTE_MS);
   await resumeTimer(context);
 
   assert.deepEqual(await listScheduledValues(context, "date"), [
@@ -62,4 +62,17 @@ test("schedules nothing when the user refuses notifications", async () => {
     await listScheduledValues(await createRunningTimer({ notifications }), "id"),
     [],
   );
+});
+
+test("does not prompt again after a refusal that Android reports as undetermined", async ({
+  mock,
+}) => {
+  const notifications = createFakeNotifications({ promptAnswer: "undetermined" });
+  const requestPermission = mock.method(notifications, "requestPermission");
+  const context = await createRunningTimer({ notifications });
+
+  await syncTimerNotifications(context, t);
+  await syncTimerNotifications(context, t);
+
+  assert.equal(requestPermission.mock.callCount(), 1);
 });

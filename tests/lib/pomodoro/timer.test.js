@@ -4,6 +4,7 @@ import { test } from "node:test";
 import fastCheck from "fast-check";
 
 import { sumField } from "../../../functions/domain/money.js";
+import { MINUTE_MS } from "../../../functions/domain/wallClock.js";
 import { openAccount } from "../../../lib/account/openAccount.js";
 import { deleteMission } from "../../../lib/missions/commands.js";
 import {
@@ -16,7 +17,7 @@ import {
 } from "../../../lib/pomodoro/commands.js";
 import { DEFAULT_POMODORO_SETTINGS } from "../../../lib/pomodoro/schemas.js";
 import { selectTimer, selectTimerSummary } from "../../../lib/pomodoro/selectors.js";
-import { formatCountdown, getRemainingMs, MS_PER_MINUTE } from "../../../lib/pomodoro/timer.js";
+import { formatCountdown, getRemainingMs } from "../../../lib/pomodoro/timer.js";
 import { deleteTask, saveTask } from "../../../lib/tasks/commands.js";
 import { createTestAccount, listRows } from "../../support/accounts.js";
 import { runSelector } from "../../support/finance.js";
@@ -32,7 +33,7 @@ async function createRunningTimer() {
 }
 
 function advanceMinutes({ services }, minutes) {
-  services.clock.advance(minutes * MS_PER_MINUTE);
+  services.clock.advance(minutes * MINUTE_MS);
 }
 
 /** Opens the stored data again, as a launch after a kill does. */

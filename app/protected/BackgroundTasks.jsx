@@ -1,5 +1,6 @@
 import { useCalendarImport } from "../../hooks/useCalendarImport.js";
 import { useImageCache } from "../../hooks/useImageCache.js";
+import { useImagePickRecovery } from "../../hooks/useImagePickRecovery.js";
 import { useNativeSurfaces } from "../../hooks/useNativeSurfaces.js";
 import { usePomodoroLifecycle } from "../../hooks/usePomodoroLifecycle.js";
 import { useReminderScheduler } from "../../hooks/useReminderScheduler.js";
@@ -9,6 +10,7 @@ import { useVatThresholdWatcher } from "../../hooks/useVatThresholdWatcher.js";
 export default function BackgroundTasks() {
   useCalendarImport();
   useImageCache();
+  useImagePickRecovery();
   useNativeSurfaces();
   usePomodoroLifecycle();
   useReminderScheduler();

@@ -3,11 +3,10 @@ import { StyleSheet } from "react-native";
 
 import { useI18n } from "../../hooks/useI18n.js";
 import { SPACING } from "../../lib/design/tokens.js";
-import Card from "../ui/Card.jsx";
-import Columns from "../ui/Columns.jsx";
-import Icon from "../ui/Icon.jsx";
-import Section from "../ui/Section.jsx";
+import IconTile from "../ui/IconTile.jsx";
+import Row from "../ui/Row.jsx";
 import Text from "../ui/Text.jsx";
+import Touchable from "../ui/Touchable.jsx";
 
 const ICONS_BY_ROUTE = {
   Missions: "briefcase",
@@ -17,33 +16,31 @@ const ICONS_BY_ROUTE = {
   Templates: "layout",
 };
 
+/** One row of shortcuts, which wraps with large text. */
 export default function ToolTiles() {
   const { t } = useI18n();
   const navigation = useNavigation();
   return (
-    <Section title={t("cockpit.tools")}>
-      <Columns minWidth={90}>
-        {Object.entries(ICONS_BY_ROUTE).map(([routeName, icon]) => (
-          <Card
-            key={routeName}
-            label={t(`cockpit.tiles.${routeName}`)}
-            onPress={() => navigation.navigate(routeName)}
-            style={styles.tile}
-          >
-            <Icon name={icon} size={22} color="accent" />
-            <Text variant="label">{t(`cockpit.tiles.${routeName}`)}</Text>
-          </Card>
-        ))}
-      </Columns>
-    </Section>
+    <Row isWrapping style={styles.row}>
+      {Object.entries(ICONS_BY_ROUTE).map(([routeName, icon]) => (
+        <Touchable
+          key={routeName}
+          label={t(`cockpit.tiles.${routeName}`)}
+          onPress={() => navigation.navigate(routeName)}
+          style={styles.tile}
+        >
+          <IconTile name={icon} />
+          <Text variant="metadata" style={styles.label}>
+            {t(`cockpit.tiles.${routeName}`)}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    alignItems: "center",
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.xxs,
-    paddingVertical: SPACING.md,
-  },
+  row: { columnGap: 2 },
+  tile: { flexGrow: 1, minWidth: "17%", alignItems: "center", gap: SPACING.xxs },
+  label: { fontSize: 11 },
 });

@@ -28,12 +28,12 @@ export default function CockpitScreen({ navigation }) {
         <FinanceAlerts today={today} />
         <CockpitFigures today={today} />
         <FirstSteps />
+        <ToolTiles />
         <UnpaidInvoices today={today} />
         <QuotesToInvoice today={today} />
         <DueFollowUps today={today} />
         <NextDeclaration today={today} />
         <UpcomingAppointments />
-        <ToolTiles />
       </ScrollBody>
       <FloatingButton
         label={t("documents.new.quote")}

@@ -10,7 +10,6 @@ export const fr = {
   quoteCount_other: "{{count}} devis",
   unpaidInvoices: "Factures à encaisser",
   quotesToInvoice: "Devis à facturer",
-  tools: "Outils",
   tiles: {
     Missions: "Missions",
     Finance: "Finances",
@@ -38,7 +37,6 @@ export const en = {
   quoteCount_other: "{{count}} quotes",
   unpaidInvoices: "Unpaid invoices",
   quotesToInvoice: "Quotes to invoice",
-  tools: "Tools",
   tiles: {
     Missions: "Missions",
     Finance: "Finance",

@@ -3,9 +3,9 @@ import { useState } from "react";
 
 import { useI18n } from "../../hooks/useI18n.js";
 import { useStore } from "../../hooks/useStore.js";
-import { updateBusiness } from "../../lib/business/commands.js";
 import { selectBusiness } from "../../lib/business/selectors.js";
-import { dismissAlert, selectVisibleAlerts } from "../../lib/finance/alerts.js";
+import { dismissAlert, formatAlert, selectVisibleAlerts } from "../../lib/finance/alerts.js";
+import { saveVatStatus } from "../../lib/finance/commands.js";
 import { useAccount } from "../../providers/AccountProvider.jsx";
 import Banner from "../ui/Banner.jsx";
 import Button from "../ui/Button.jsx";
@@ -19,7 +19,7 @@ function useAlertActions({ id, kind, values }, { hasOverviewLink, onEnterVatNumb
   const { vatNumber } = useStore(selectBusiness);
   const buildUpdateAction = (labelKey, fields) => ({
     labelKey,
-    onPress: () => updateBusiness(context, fields),
+    onPress: () => saveVatStatus(context, fields),
   });
   const dismissAction = { labelKey: "dismiss", onPress: () => dismissAlert(context, id) };
 
@@ -37,7 +37,8 @@ function useAlertActions({ id, kind, values }, { hasOverviewLink, onEnterVatNumb
     ];
   }
   if (!hasOverviewLink) return [dismissAction];
-  return [{ labelKey: "show", onPress: () => navigation.navigate("Finance") }, dismissAction];
+  const showGauges = () => navigation.navigate("Finance", { hasGaugesFirst: true });
+  return [{ labelKey: "show", onPress: showGauges }, dismissAction];
 }
 
 function AlertBanner({ alert, hasOverviewLink }) {
@@ -48,7 +49,7 @@ function AlertBanner({ alert, hasOverviewLink }) {
     onEnterVatNumber: () => setIsEnteringVatNumber(true),
   });
   return (
-    <Banner icon="alert-triangle" message={t(`thresholds.alerts.${alert.kind}`, alert.values)}>
+    <Banner icon="alert-triangle" message={formatAlert(alert, t)}>
       <Columns>
         {actions.map(({ labelKey, onPress }, index) => (
           <Button
@@ -59,9 +60,7 @@ function AlertBanner({ alert, hasOverviewLink }) {
           />
         ))}
       </Columns>
-      {isEnteringVatNumber && (
-        <VatNumberSheet dueDate={alert.values.date} onClose={() => setIsEnteringVatNumber(false)} />
-      )}
+      {isEnteringVatNumber && <VatNumberSheet onClose={() => setIsEnteringVatNumber(false)} />}
     </Banner>
   );
 }

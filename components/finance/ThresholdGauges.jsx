@@ -6,7 +6,7 @@ import { useI18n } from "../../hooks/useI18n.js";
 import { useStore } from "../../hooks/useStore.js";
 import { selectBusiness } from "../../lib/business/selectors.js";
 import { SPACING } from "../../lib/design/tokens.js";
-import { getThresholds, selectGauges } from "../../lib/finance/thresholds.js";
+import { getThresholds, selectGauges, selectVatStartDate } from "../../lib/finance/thresholds.js";
 import Badge from "../ui/Badge.jsx";
 import Button from "../ui/Button.jsx";
 import Card from "../ui/Card.jsx";
@@ -19,10 +19,11 @@ import RegimeSheet from "./RegimeSheet.jsx";
 const BAR_COLORS = { normal: "accent", warning: "warning", exceeded: "danger" };
 const BADGE_TONES = { warning: "amber", exceeded: "red" };
 
-function Gauge({ gauge }) {
+function Gauge({ gauge, isVatDue }) {
   const { t, formatPercentage } = useI18n();
   const { name, level, turnoverCents, limitCents } = gauge;
   const label = t(`thresholds.gauges.${name}.label`);
+  const canRegainExemption = isVatDue && name === "vatBase" && level !== "exceeded";
   return (
     <Card style={styles.gauge}>
       <Row isSpread isWrapping>
@@ -39,7 +40,7 @@ function Gauge({ gauge }) {
         </Text>
       </Row>
       <Text variant="metadata" color="muted">
-        {t(`thresholds.gauges.${name}.hint`)}
+        {t(canRegainExemption ? "thresholds.exemptionHint" : `thresholds.gauges.${name}.hint`)}
       </Text>
     </Card>
   );
@@ -49,14 +50,19 @@ export default function ThresholdGauges({ year }) {
   const { t } = useI18n();
   const business = useStore(selectBusiness);
   const gauges = useStore(selectGauges, getYear(year));
+  const vatStartDate = useStore(selectVatStartDate, getYear(year));
   const [isEditingRegime, setIsEditingRegime] = useState(false);
   if (gauges.length === 0) return null;
 
   const { validFrom, proratedDayCount } = getThresholds(business, getYear(year));
+  const hasVatGauge = gauges.some(({ name }) => name === "vatBase");
   return (
     <Section title={t("thresholds.title")}>
+      {hasVatGauge && vatStartDate && (
+        <Text>{t("thresholds.vatDueSince", { date: vatStartDate })}</Text>
+      )}
       {gauges.map((gauge) => (
-        <Gauge key={gauge.name} gauge={gauge} />
+        <Gauge key={gauge.name} gauge={gauge} isVatDue={Boolean(vatStartDate)} />
       ))}
       <Text variant="metadata" color="muted">
         {t("thresholds.validFrom", { date: validFrom })}

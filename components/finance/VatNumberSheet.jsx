@@ -9,8 +9,8 @@ import Sheet from "../ui/Sheet.jsx";
 import Text from "../ui/Text.jsx";
 import TextField from "../ui/TextField.jsx";
 
-/** Explains what to do now that VAT is due from `dueDate`, and saves the VAT number. */
-export default function VatNumberSheet({ dueDate, onClose }) {
+/** Explains how to obtain a VAT number, and saves it. */
+export default function VatNumberSheet({ onClose }) {
   const { t } = useI18n();
   const context = useAccount();
   const { showMessage } = useFeedback();
@@ -39,7 +39,6 @@ export default function VatNumberSheet({ dueDate, onClose }) {
         onSubmit={form.submit}
         {...form.getField("vatNumber")}
       />
-      <Text color="muted">{t("thresholds.vatNumber.reissue", { date: dueDate })}</Text>
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import { runTransaction } from "../store/transaction.js";
 import { insertRate, proposeRates } from "./contributionRates.js";
 import { findEarliest } from "./periods.js";
 import { selectFirstEntryMonth } from "./selectors.js";
-import { writeVatStatus } from "./vatStatus.js";
+import { deriveVatFields, selectPendingVatDueDate, writeVatFields } from "./vatStatus.js";
 
 // The limit of `contributionRates` in firestore.rules.
 const MAX_RATE_COUNT = 240;
@@ -42,6 +42,13 @@ export function removeContributionRate(context, startMonth) {
   );
 }
 
+/** Saves Business `fields` that the thresholds depend on, with the VAT status that they imply. */
+function writeThresholdFields(transaction, fields) {
+  const row = { ...selectBusiness(transaction.state), ...fields };
+  const vatFields = deriveVatFields(transaction, [{ table: "business", id: row.id, row }]);
+  return transaction.save("business", { ...row, ...vatFields });
+}
+
 /** Saves the values of `profileSchema`, and replaces every rate from `startMonth` by the proposal. */
 export function applyContributionProfile(context, { startMonth, ...profile }) {
   const { activityType, startDate, ...contributionProfile } = profile;
@@ -52,16 +59,24 @@ export function applyContributionProfile(context, { startMonth, ...profile }) {
     ];
     validateRateCount(contributionRates);
     const fields = { activityType, startDate, contributionProfile, contributionRates };
-    return writeVatStatus(transaction, fields);
+    return writeThresholdFields(transaction, fields);
   });
 }
 
-/** Saves the values of `regimeSchema`. The start date prorates the thresholds, hence the VAT check. */
+/** Saves the values of `regimeSchema`. */
 export function saveRegime(context, fields) {
-  return runTransaction(context, (transaction) => writeVatStatus(transaction, fields));
+  return runTransaction(context, (transaction) => writeThresholdFields(transaction, fields));
 }
 
-/** Applies a change of VAT status that no command on this phone caused, such as a new year's. */
-export function refreshVatStatus(context) {
-  return runTransaction(context, (transaction) => writeVatStatus(transaction));
+/** Applies a switch to VAT that no command on this phone caused, such as a new year's. */
+export function applyPendingVatSwitch(context) {
+  return runTransaction(context, (transaction) => {
+    const vatDueDate = selectPendingVatDueDate(transaction.state, transaction.getToday());
+    if (vatDueDate) writeVatFields(transaction, { vatExempt: false, vatDueDate });
+  });
+}
+
+/** Saves the `vatExempt` and `vatDueDate` that the user chose in answer to an alert. */
+export function saveVatStatus(context, vatFields) {
+  return runTransaction(context, (transaction) => writeVatFields(transaction, vatFields));
 }

@@ -6,8 +6,8 @@ import { getPeriod, getPeriodType } from "./periods.js";
 export function sortEntries(entries) {
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
   return sortAscending(entries, (entry) => {
-    const { recordedAt } = entriesById.get(entry.reversedEntryId) ?? entry;
-    return `${entry.date} ${recordedAt} ${entry.id}`;
+    const original = entriesById.get(entry.reversedEntryId) ?? entry;
+    return `${entry.date} ${original.recordedAt} ${original.id} ${entry.id}`;
   });
 }
 

@@ -44,7 +44,10 @@ export function getThresholds(business, year) {
   };
 }
 
-/** The VAT thresholds count neither services taxed abroad nor exempt training (CGI 293 B, 293 D). */
+/**
+ * CGI 293 D counts the sales located in France (I-A) that would be taxed without the franchise, and
+ * goods shipped abroad (I-B). Services taxed abroad and exempt training are neither.
+ */
 function isOutsideVatThresholds({ vatTreatment, operationType }) {
   const isCrossBorder = vatTreatment === "reverseCharge" || vatTreatment === "outsideEu";
   return vatTreatment === "exemptTraining" || (isCrossBorder && operationType === "services");
@@ -72,23 +75,29 @@ export function selectGauge(state, name, year) {
   return { name, limitCents, turnoverCents, level: getLevel(turnoverCents, limitCents) };
 }
 
+function selectIsVatDueAllYear(state, year) {
+  return selectGauge(state, "vatBase", year - 1)?.level === "exceeded";
+}
+
 /** Returns the gauges of `year` that concern the business. */
 export const selectGauges = createSelector(
   THRESHOLD_TABLES,
   (businessTable, ledgerEntries, documents, year) => {
     const state = { business: businessTable, ledgerEntries, documents };
     const business = selectBusiness(state);
+    const hasVatGauges = business.vatExempt || business.vatDueDate;
     const names = [
-      ...(business.vatExempt || business.vatDueDate ? ["vatBase", "vatUpper"] : []),
-      ...(isMicroEnterprise(business) ? ["microCeiling"] : []),
-    ];
+      hasVatGauges && "vatBase",
+      hasVatGauges && !selectIsVatDueAllYear(state, year) && "vatUpper",
+      isMicroEnterprise(business) && "microCeiling",
+    ].filter(Boolean);
     return names.map((name) => selectGauge(state, name, year)).filter(Boolean);
   },
 );
 
 /** Returns the first day of `year` on which the ledger makes VAT due, or null. */
 export function selectVatDueDate(state, year) {
-  if (selectGauge(state, "vatBase", year - 1)?.level === "exceeded") return `${year}-01-01`;
+  if (selectIsVatDueAllYear(state, year)) return `${year}-01-01`;
   const thresholds = getThresholds(selectBusiness(state), year);
   if (!thresholds) return null;
   // A reversal has its original's date, so daily totals never count a reversed entry.
@@ -102,4 +111,10 @@ export function selectVatDueDate(state, year) {
     if (turnoverCents > thresholds.limitsCents.vatUpper) return date;
   }
   return null;
+}
+
+/** Returns the date since which VAT has been due without interruption, or null if not in `year`. */
+export function selectVatStartDate(state, year) {
+  const earlierDate = selectIsVatDueAllYear(state, year) && selectVatStartDate(state, year - 1);
+  return earlierDate || selectVatDueDate(state, year);
 }

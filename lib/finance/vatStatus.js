@@ -4,11 +4,11 @@ import { isVatCharged } from "../../functions/domain/vatTreatment.js";
 import { selectBusiness } from "../business/selectors.js";
 import { createSelector } from "../store/createSelector.js";
 import { applyChanges } from "../store/table.js";
-import { selectVatDueDate, THRESHOLD_TABLES } from "./thresholds.js";
+import { selectVatDueDate, selectVatStartDate, THRESHOLD_TABLES } from "./thresholds.js";
 
 // The phone and the server both take a document's VAT treatment from `business.vatExempt`. When the
 // ledger makes VAT due, the app clears that field and stores `vatDueDate`. That date tells the
-// automatic switch from the user's own choice, and limits the switch to one per year.
+// automatic switch from the user's own choice, and limits it to one while VAT stays due.
 
 /** Returns the date from which the app must switch the business to VAT, or null. */
 export const selectPendingVatDueDate = createSelector(
@@ -16,8 +16,10 @@ export const selectPendingVatDueDate = createSelector(
   (business, ledgerEntries, documents, today) => {
     const state = { business, ledgerEntries, documents };
     const { vatExempt, vatDueDate } = selectBusiness(state);
-    const isOverridden = vatDueDate && getYear(vatDueDate) === getYear(today);
-    return vatExempt && !isOverridden ? selectVatDueDate(state, getYear(today)) : null;
+    const startDate = vatExempt && selectVatStartDate(state, getYear(today));
+    if (!startDate) return null;
+    const isOverridden = vatDueDate && getYear(vatDueDate) >= getYear(startDate);
+    return isOverridden ? null : selectVatDueDate(state, getYear(today));
   },
 );
 
@@ -33,18 +35,25 @@ function selectIsSwitchRevocable(state, today) {
   );
 }
 
-function selectVatFields(state, today) {
-  const vatDueDate = selectPendingVatDueDate(state, today);
+/**
+ * Returns the VAT fields of the Business that the `{ table, id, row }` `changes` of `transaction`
+ * alter. An earlier mismatch is left alone: this phone may only lack another phone's entries.
+ */
+export function deriveVatFields(transaction, changes) {
+  const today = transaction.getToday();
+  const nextState = applyChanges(transaction.state, changes);
+  const selectIfNew = (selector) =>
+    !selector(transaction.state, today) && selector(nextState, today);
+  const vatDueDate = selectIfNew(selectPendingVatDueDate);
   if (vatDueDate) return { vatExempt: false, vatDueDate };
-  return selectIsSwitchRevocable(state, today) ? { vatExempt: true, vatDueDate: null } : {};
+  return selectIfNew(selectIsSwitchRevocable) ? { vatExempt: true, vatDueDate: null } : {};
 }
 
-/** Saves the Business with `fields` and with the VAT status that `transaction.state` then implies. */
-export function writeVatStatus(transaction, fields = {}) {
-  const row = { ...selectBusiness(transaction.state), ...fields };
-  const state = applyChanges(transaction.state, [{ table: "business", id: row.id, row }]);
-  return transaction.save("business", {
-    ...row,
-    ...selectVatFields(state, transaction.getToday()),
-  });
+/**
+ * Saves `vatFields` as the version right after the current Business, so that an edit made on another
+ * phone wins the conflict. The ledger then yields the same switch, or the same alert, again.
+ */
+export function writeVatFields(transaction, vatFields) {
+  const { id, updatedAt } = selectBusiness(transaction.state);
+  return transaction.save("business", { ...vatFields, id }, { editedAt: updatedAt });
 }

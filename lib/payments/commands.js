@@ -1,5 +1,5 @@
 import { assertRule } from "../../functions/domain/errors.js";
-import { writeVatStatus } from "../finance/vatStatus.js";
+import { deriveVatFields, writeVatFields } from "../finance/vatStatus.js";
 import { applyChanges } from "../store/table.js";
 import { runTransaction } from "../store/transaction.js";
 import { writeExternalReceipt, writePayment, writeRefund, writeReversal } from "./entries.js";
@@ -8,24 +8,28 @@ import { isMonthClosed } from "./selectors.js";
 // The ledger is in French, whatever the app's language.
 const CORRECTION_REASON = "Correction de saisie";
 
-/** Returns `transaction` with a `state` that includes the `entry` it has written, and its payment. */
-function includeEntry(transaction, entry) {
+/** Returns the table changes of a written `entry`, which has every field of its payment. */
+function listChanges(entry) {
   const tables = entry.paymentId ? ["ledgerEntries", "payments"] : ["ledgerEntries"];
-  const changes = tables.map((table) => ({ table, id: entry.id, row: entry }));
-  return { ...transaction, state: applyChanges(transaction.state, changes) };
+  return tables.map((table) => ({ table, id: entry.id, row: entry }));
 }
 
-/** Writes the entry of `writeEntry` and any change of VAT status that it causes. Returns the entry. */
-function writeEntryAndVatStatus(transaction, writeEntry, input) {
-  const entry = writeEntry(transaction, input);
-  writeVatStatus(includeEntry(transaction, entry));
-  return entry;
+/** Returns `transaction` with a `state` that includes the `entry` it has written. */
+export function includeEntry(transaction, entry) {
+  return { ...transaction, state: applyChanges(transaction.state, listChanges(entry)) };
+}
+
+/** Writes any change of VAT status that the new `entries` of `transaction` cause. */
+export function writeVatStatus(transaction, entries) {
+  writeVatFields(transaction, deriveVatFields(transaction, entries.flatMap(listChanges)));
 }
 
 function commitEntry(context, writeEntry, input) {
-  return runTransaction(context, (transaction) =>
-    writeEntryAndVatStatus(transaction, writeEntry, input),
-  );
+  return runTransaction(context, (transaction) => {
+    const entry = writeEntry(transaction, input);
+    writeVatStatus(transaction, [entry]);
+    return entry;
+  });
 }
 
 function getEntryWriter({ kind, documentId }) {
@@ -61,10 +65,8 @@ export function correctEntry(context, { entryId, ...fields }) {
     assertRule(!isMonthClosed(entry.date, transaction.getToday()), "entryLocked");
     const reversal = writeReversal(transaction, { entryId, reason: CORRECTION_REASON });
     const input = { ...entry, amountCents: Math.abs(entry.amountCents), ...fields };
-    return writeEntryAndVatStatus(
-      includeEntry(transaction, reversal),
-      getEntryWriter(entry),
-      input,
-    );
+    const correction = getEntryWriter(entry)(includeEntry(transaction, reversal), input, entry);
+    writeVatStatus(transaction, [reversal, correction]);
+    return correction;
   });
 }

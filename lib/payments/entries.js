@@ -1,19 +1,28 @@
 import { isCalendarDate } from "../../functions/domain/dates.js";
-import { isIssued } from "../../functions/domain/documentKind.js";
 import { assertRule } from "../../functions/domain/errors.js";
 import { negateCents, prorateCents, sumField } from "../../functions/domain/money.js";
 import { getContactName } from "../../functions/domain/parties.js";
-import { sumTotals } from "../../functions/domain/totals.js";
 import { isPayable, selectBalanceCents } from "../documents/summaries.js";
 import { OPERATION_LABELS } from "../export/document/labels.js";
-import { getReversalId, isMonthClosed, selectReversal } from "./selectors.js";
+import {
+  getCorrectionId,
+  getReversalId,
+  isMonthClosed,
+  selectNetTotals,
+  selectReversal,
+} from "./selectors.js";
 
-// Each exported function validates and writes one ledger entry in `transaction`, and returns it.
+// Each exported function writes one ledger entry in `transaction`, and returns it.
+// A correction passes the `correctedEntry` that it has reversed. That entry's amount stays valid,
+// even if a credit note or another payment has lowered the balance since.
+
+function createEntryId(transaction, correctedEntry) {
+  return correctedEntry ? getCorrectionId(correctedEntry.id) : transaction.createId();
+}
 
 /** Rounds the running total, so that an invoice's entries add up to its total excluding VAT. */
 function calculateExclTaxCents(state, invoice, amountCents) {
-  const creditNotes = state.documents.findRows("creditedInvoiceId", invoice.id).filter(isIssued);
-  const netTotals = sumTotals([invoice, ...creditNotes]);
+  const netTotals = selectNetTotals(state, invoice);
   const { totalExclTaxCents, totalInclTaxCents } =
     netTotals.totalInclTaxCents > 0 ? netTotals : invoice;
   const entries = state.ledgerEntries.findRows("documentId", invoice.id);
@@ -34,11 +43,13 @@ function writeLedgerEntry(transaction, fields) {
     .pop();
 }
 
-function writeInvoiceEntry(transaction, invoice, { kind, amountCents, date, method }) {
+/** Writes an entry of `invoice` without validating it. */
+export function writeInvoiceEntry(transaction, invoice, fields) {
+  const { id = transaction.createId(), kind, amountCents, date, method } = fields;
   const amountExclTaxCents = calculateExclTaxCents(transaction.state, invoice, amountCents);
   const operationLabel = OPERATION_LABELS[invoice.operationType];
   return writeLedgerEntry(transaction, {
-    id: transaction.createId(),
+    id,
     kind,
     documentId: invoice.id,
     contactId: invoice.contactId,
@@ -66,31 +77,43 @@ function getPayableInvoice(state, documentId) {
   return invoice;
 }
 
-export function writePayment(transaction, { documentId, amountCents, date, method }) {
+function getMaxCents(availableCents, correctedEntry) {
+  return Math.max(availableCents, Math.abs(correctedEntry?.amountCents ?? 0));
+}
+
+export function writePayment(transaction, payment, correctedEntry) {
+  const { documentId, amountCents } = payment;
   const invoice = getPayableInvoice(transaction.state, documentId);
-  validateEntryInput(transaction, { amountCents, date });
-  const balanceCents = Math.max(0, selectBalanceCents(transaction.state, invoice));
+  validateEntryInput(transaction, payment);
+  const balanceCents = getMaxCents(selectBalanceCents(transaction.state, invoice), correctedEntry);
   assertRule(amountCents <= balanceCents, "paymentExceedsBalance", { amountCents, balanceCents });
-  return writeInvoiceEntry(transaction, invoice, { kind: "receipt", amountCents, date, method });
+  const id = createEntryId(transaction, correctedEntry);
+  return writeInvoiceEntry(transaction, invoice, { ...payment, id, kind: "receipt" });
 }
 
-export function writeRefund(transaction, { documentId, amountCents, date, method }) {
+export function writeRefund(transaction, refund, correctedEntry) {
+  const { documentId, amountCents } = refund;
   const invoice = getPayableInvoice(transaction.state, documentId);
-  validateEntryInput(transaction, { amountCents, date });
-  const overpaidCents = Math.max(0, negateCents(selectBalanceCents(transaction.state, invoice)));
+  validateEntryInput(transaction, refund);
+  const balanceCents = selectBalanceCents(transaction.state, invoice);
+  const overpaidCents = getMaxCents(negateCents(balanceCents), correctedEntry);
   assertRule(amountCents <= overpaidCents, "refundExceedsOverpayment", { overpaidCents });
-  const refund = { kind: "refund", amountCents: negateCents(amountCents), date, method };
-  return writeInvoiceEntry(transaction, invoice, refund);
+  return writeInvoiceEntry(transaction, invoice, {
+    ...refund,
+    id: createEntryId(transaction, correctedEntry),
+    kind: "refund",
+    amountCents: negateCents(amountCents),
+  });
 }
 
-export function writeExternalReceipt(transaction, receipt) {
+export function writeExternalReceipt(transaction, receipt, correctedEntry) {
   const { clientName, invoiceNumber, nature, amountCents, date, method } = receipt;
   const vatCents = receipt.vatCents ?? 0;
   validateEntryInput(transaction, receipt);
   assertRule(clientName && invoiceNumber && nature, "required");
   assertRule(vatCents >= 0 && vatCents < amountCents, "vatExceedsAmount");
   return writeLedgerEntry(transaction, {
-    id: transaction.createId(),
+    id: createEntryId(transaction, correctedEntry),
     kind: "receipt",
     documentId: null,
     contactId: null,

@@ -1,4 +1,6 @@
 import { getMonth } from "../../functions/domain/dates.js";
+import { isIssued } from "../../functions/domain/documentKind.js";
+import { sumTotals } from "../../functions/domain/totals.js";
 import { sortAscending } from "../collections.js";
 import { createSelector } from "../store/createSelector.js";
 
@@ -15,6 +17,12 @@ export function selectInvoicePayments(state, invoiceId) {
   return sortAscending(payments, ({ date, recordedAt }) => `${date} ${recordedAt}`);
 }
 
+/** Returns the totals of `invoice` net of its issued credit notes. */
+export function selectNetTotals(state, invoice) {
+  const creditNotes = state.documents.findRows("creditedInvoiceId", invoice.id).filter(isIssued);
+  return sumTotals([invoice, ...creditNotes]);
+}
+
 /** A month closes when the next one starts. Its ledger entries are then locked. */
 export function isMonthClosed(date, today) {
   return getMonth(date) < getMonth(today);
@@ -23,6 +31,12 @@ export function isMonthClosed(date, today) {
 /** The id derives from the original's, so two phones cannot both reverse an entry. */
 export function getReversalId(entryId) {
   return `${entryId}-reversal`;
+}
+
+/** The id derives from the corrected entry's, so two phones cannot both enter it again. */
+export function getCorrectionId(entryId) {
+  const [originalId, correctionCount = 0] = entryId.split("-correction-");
+  return `${originalId}-correction-${Number(correctionCount) + 1}`;
 }
 
 /** Returns the ledger entry that reverses `entryId`, or undefined. */

@@ -1,9 +1,9 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { selectBusiness } from "../../lib/business/selectors.js";
 import { dismissAlert } from "../../lib/finance/alerts.js";
-import { correctEntry } from "../../lib/payments/commands.js";
-import { createTestAccount } from "../support/accounts.js";
+import { correctEntry, reverseEntry } from "../../lib/payments/commands.js";
+import { createTestAccount, openSecondPhone, synchronizeAll } from "../support/accounts.js";
 import { createSentInvoice } from "../support/billing.js";
 import { addReceipt, setToday } from "../support/finance.js";
 import {
@@ -61,6 +61,22 @@ test("offers the January switch on a phone that is offline", async () => {
   await tapControl("Charge VAT");
 
   await expectText(/^Threshold exceeded: VAT is due from 1 Jan 2028/);
+});
+
+test("announces and keeps the exemption that another phone's reversal restored", async () => {
+  const context = await createTestAccount();
+  const entry = await addReceipt(context, 4500000);
+  await synchronizeAll(context);
+  const secondPhone = await openSecondPhone(context);
+  await reverseEntry(secondPhone, { entryId: entry.id });
+  await synchronizeAll(secondPhone);
+  context.services.network.setOnline(false);
+  await launchApp(context);
+
+  act(() => context.services.network.setOnline(true));
+
+  await expectText(/^VAT is no longer due/);
+  expect(await readBusiness(context)).toMatchObject({ vatExempt: true, vatDueDate: null });
 });
 
 test("warns on the Cockpit at 80 % until the warning is dismissed", async () => {

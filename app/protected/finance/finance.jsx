@@ -1,5 +1,3 @@
-import { useState } from "react";
-
 import ClientRevenue from "../../../components/finance/ClientRevenue.jsx";
 import EarlierTurnoverBanner from "../../../components/finance/EarlierTurnoverBanner.jsx";
 import FinanceAlerts from "../../../components/finance/FinanceAlerts.jsx";
@@ -20,11 +18,13 @@ import { selectBusiness } from "../../../lib/business/selectors.js";
 import { getPeriod } from "../../../lib/finance/periods.js";
 import { isMicroEnterprise } from "../../../lib/finance/regime.js";
 
-export default function FinanceScreen({ navigation }) {
+/** The route's `year` defaults to the current one. An alert opens it with `hasGaugesFirst`. */
+export default function FinanceScreen({ navigation, route }) {
   const { t } = useI18n();
   const today = useToday();
   const business = useStore(selectBusiness);
-  const [year, setYear] = useState(getPeriod(today, "year"));
+  const { year = getPeriod(today, "year"), hasGaugesFirst } = route.params ?? {};
+  const setYear = (value) => navigation.setParams({ year: value });
   return (
     <Screen>
       <StackHeader title={t("finance.title")}>
@@ -32,6 +32,7 @@ export default function FinanceScreen({ navigation }) {
       </StackHeader>
       <ScrollBody>
         <FinanceAlerts today={today} hasOverviewLink={false} />
+        {hasGaugesFirst && <ThresholdGauges year={year} />}
         <EarlierTurnoverBanner today={today} />
         <YearFigures year={year} today={today} />
         <MonthlyRevenue year={year} />
@@ -53,7 +54,7 @@ export default function FinanceScreen({ navigation }) {
             />
           )}
         </RowGroup>
-        <ThresholdGauges year={year} />
+        {!hasGaugesFirst && <ThresholdGauges year={year} />}
         <ClientRevenue key={year} year={year} />
         <FinanceSettings today={today} />
       </ScrollBody>

@@ -14,6 +14,10 @@ export const fr = {
   prorated_one: "Première année : seuils proratisés sur {{count}} jour.",
   prorated_other: "Première année : seuils proratisés sur {{count}} jours.",
   enterStartDate: "Première année ? Indiquer ma date de début",
+  vatDueSince: "D’après vos recettes, la TVA s’applique depuis le {{date, date}}.",
+  exemptionHint: "Sans le dépasser, retour possible à la franchise au 1er janvier suivant.",
+  exemptionRestored:
+    "La TVA n’est plus due : vos devis et factures à venir sont de nouveau en franchise.",
   alertTitle: "Attention à vos seuils",
   alerts: {
     vatApproaching:
@@ -33,6 +37,9 @@ export const fr = {
     microRegimeEnd:
       "Plafond dépassé deux ans de suite : fin du régime micro au 31 décembre {{year}}. Contactez votre service des impôts.",
   },
+  reissue_one: "Depuis, {{numbers}} a été émise sans TVA : annulez-la et réémettez-la.",
+  reissue_other:
+    "Depuis, {{count}} factures ont été émises sans TVA ({{numbers}}) : annulez-les et réémettez-les.",
   show: "Voir les seuils",
   dismiss: "J’ai compris",
   later: "Plus tard",
@@ -43,8 +50,6 @@ export const fr = {
     action: "Saisir mon numéro de TVA",
     request:
       "Demandez ce numéro à votre service des impôts des entreprises, par la messagerie de votre espace professionnel sur impots.gouv.fr. Il est obligatoire sur une facture avec TVA.",
-    reissue:
-      "Si vous avez émis des factures sans TVA depuis le {{date, date}}, annulez-les et réémettez-les avec TVA.",
     saved: "Numéro de TVA enregistré.",
   },
 };
@@ -65,6 +70,9 @@ export const en = {
   prorated_one: "First year: thresholds prorated to {{count}} day.",
   prorated_other: "First year: thresholds prorated to {{count}} days.",
   enterStartDate: "First year? Enter my start date",
+  vatDueSince: "According to your receipts, VAT applies from {{date, date}}.",
+  exemptionHint: "At or below it, you can return to the exemption next 1 January.",
+  exemptionRestored: "VAT is no longer due: your new quotes and invoices are exempt again.",
   alertTitle: "Check your thresholds",
   alerts: {
     vatApproaching:
@@ -84,6 +92,9 @@ export const en = {
     microRegimeEnd:
       "Ceiling exceeded two years running: the last day of the micro regime is 31 December {{year}}. Contact your tax office.",
   },
+  reissue_one: "{{numbers}} has been issued without VAT since then: cancel and reissue it.",
+  reissue_other:
+    "{{count}} invoices have been issued without VAT since then ({{numbers}}): cancel and reissue them.",
   show: "See thresholds",
   dismiss: "Got it",
   later: "Later",
@@ -94,8 +105,6 @@ export const en = {
     action: "Enter my VAT number",
     request:
       "Request this number from your business tax office (SIE), through the messages of your professional account on impots.gouv.fr. An invoice with VAT must show it.",
-    reissue:
-      "If you have issued invoices without VAT since {{date, date}}, cancel them and reissue them with VAT.",
     saved: "VAT number saved.",
   },
 };

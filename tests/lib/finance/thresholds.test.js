@@ -4,15 +4,29 @@ import { test } from "node:test";
 import { dismissAlert, selectVisibleAlerts } from "../../../lib/finance/alerts.js";
 import { getThresholds, selectGauges } from "../../../lib/finance/thresholds.js";
 import { createTestAccount, VAT_BUSINESS } from "../../support/accounts.js";
-import { createClient, createSentInvoice, getToday, payInvoice } from "../../support/billing.js";
-import { addReceipt, runSelector } from "../../support/finance.js";
+import {
+  createClient,
+  createSentInvoice,
+  getToday,
+  issueCreditNote,
+  payInvoice,
+} from "../../support/billing.js";
+import { addReceipt, createAccountOn, runSelector, setToday } from "../../support/finance.js";
 
 function listAlertKinds(context) {
   return runSelector(context, selectVisibleAlerts, getToday(context)).map(({ kind }) => kind);
 }
 
-function listGaugeNames(context) {
-  return runSelector(context, selectGauges, 2027).map(({ name }) => name);
+function getAlertValues(context) {
+  return runSelector(context, selectVisibleAlerts, getToday(context))[0].values;
+}
+
+function listGaugeTurnoversCents(context) {
+  return runSelector(context, selectGauges, 2027).map(({ turnoverCents }) => turnoverCents);
+}
+
+function listGaugeNames(context, year = 2027) {
+  return runSelector(context, selectGauges, year).map(({ name }) => name);
 }
 
 for (const [activityType, expectedCents] of [
@@ -103,8 +117,62 @@ test("counts a service taxed abroad towards the ceiling only", async () => {
 
   await payInvoice(context, await createSentInvoice(context, { contactId }), 145000);
 
-  assert.deepEqual(
-    runSelector(context, selectGauges, 2027).map(({ turnoverCents }) => turnoverCents),
-    [0, 0, 145000],
-  );
+  assert.deepEqual(listGaugeTurnoversCents(context), [0, 0, 145000]);
+});
+
+test("counts exempt training towards the ceiling only", async () => {
+  const context = await createTestAccount({ business: { trainingNumber: "84691234569" } });
+  const invoice = await createSentInvoice(context, { chosenVatTreatment: "exemptTraining" });
+
+  await payInvoice(context, invoice, 145000);
+
+  assert.deepEqual(listGaugeTurnoversCents(context), [0, 0, 145000]);
+});
+
+test("drops the upper gauge only in a year when VAT is due from 1 January", async () => {
+  const context = await createTestAccount();
+
+  await addReceipt(context, 3750001);
+
+  assert.deepEqual(listGaugeNames(context, 2028), ["vatBase", "microCeiling"]);
+  assert.deepEqual(listGaugeNames(context, 2029), ["vatBase", "vatUpper", "microCeiling"]);
+});
+
+test("dates VAT from a December crossing that is recorded in January", async () => {
+  const context = await createAccountOn("2029-01-03");
+
+  await addReceipt(context, 4125001, { date: "2028-12-28" });
+
+  assert.equal(getAlertValues(context).date, "2028-12-28");
+});
+
+test("offers the exemption again after a whole year under the base threshold", async () => {
+  const context = await createTestAccount();
+  await addReceipt(context, 4125001);
+
+  setToday(context, "2029-01-01");
+
+  assert.deepEqual(listAlertKinds(context), ["vatNotDue"]);
+});
+
+test("ends the micro regime with the second year of a longer run above the ceiling", async () => {
+  const context = await createAccountOn("2030-02-01", VAT_BUSINESS);
+
+  for (const year of [2027, 2028, 2029])
+    await addReceipt(context, 9000000, { date: `${year}-06-01` });
+
+  assert.deepEqual(getAlertValues(context), { year: 2028 });
+});
+
+test("names the uncancelled invoices issued without VAT since it became due", async () => {
+  const context = await createTestAccount();
+  await createSentInvoice(context);
+  setToday(context, "2027-10-06");
+  await createSentInvoice(context);
+  const cancelledInvoice = await createSentInvoice(context);
+  await issueCreditNote(context, cancelledInvoice, cancelledInvoice.lines);
+
+  await addReceipt(context, 4125001, { date: "2027-10-03" });
+
+  assert.deepEqual(getAlertValues(context).invoiceNumbers, ["F-2027-0002"]);
 });

@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { updateBusiness } from "../../../lib/business/commands.js";
 import { selectBusiness } from "../../../lib/business/selectors.js";
 import { selectAlerts } from "../../../lib/finance/alerts.js";
-import { refreshVatStatus, saveRegime } from "../../../lib/finance/commands.js";
+import { applyPendingVatSwitch, saveRegime } from "../../../lib/finance/commands.js";
 import { correctEntry, reverseEntry } from "../../../lib/payments/commands.js";
 import {
   createTestAccount,
@@ -60,7 +60,7 @@ test("makes VAT due on 1 January after a year above the base threshold", async (
   assert.deepEqual(getVatStatus(context), EXEMPT);
   setToday(context, "2028-01-01");
 
-  await refreshVatStatus(context);
+  await applyPendingVatSwitch(context);
 
   assert.deepEqual(getVatStatus(context), { vatExempt: false, vatDueDate: "2028-01-01" });
 });
@@ -127,6 +127,54 @@ test("keeps the exemption that the user turned back on", async () => {
   await addReceipt(context, 10000);
 
   assert.equal(getVatStatus(context).vatExempt, true);
+});
+
+test("keeps the exemption that the user turned back on in a later year", async () => {
+  const { context } = await crossUpperThreshold();
+  setToday(context, "2028-03-01");
+  await updateBusiness(context, { vatExempt: true });
+
+  await applyPendingVatSwitch(context);
+
+  assert.equal(getVatStatus(context).vatExempt, true);
+});
+
+test("switches again when a threshold is crossed after a lawful return to the exemption", async () => {
+  const { context } = await crossUpperThreshold();
+  setToday(context, "2029-03-01");
+  await updateBusiness(context, { vatExempt: true });
+
+  await addReceipt(context, 4125001);
+
+  assert.deepEqual(getVatStatus(context), { vatExempt: false, vatDueDate: "2029-03-01" });
+});
+
+test("keeps an earlier Business edit of another phone when an offline phone switches", async () => {
+  const context = await createTestAccount();
+  const secondPhone = await openSecondPhone(context);
+  setToday(secondPhone, "2027-02-01");
+  await updateBusiness(secondPhone, { tradeName: "Cartes et relevés" });
+  await synchronizeAll(secondPhone);
+  setToday(context, "2027-03-01");
+
+  await addReceipt(context, 4500000);
+  await synchronizeAll(context, secondPhone);
+  await Promise.all([context, secondPhone].map(applyPendingVatSwitch));
+  await synchronizeAll(context, secondPhone);
+
+  for (const phone of [context, secondPhone]) {
+    assert.equal(runSelector(phone, selectBusiness).tradeName, "Cartes et relevés");
+    assert.deepEqual(getVatStatus(phone), { vatExempt: false, vatDueDate: "2027-03-01" });
+  }
+});
+
+test("keeps a switch whose ledger entry has not reached this phone", async () => {
+  const switched = { vatExempt: false, vatDueDate: "2027-01-08" };
+  const context = await createTestAccount({ business: switched });
+
+  await addReceipt(context, 10000);
+
+  assert.deepEqual(getVatStatus(context), switched);
 });
 
 test("does not write the Business for a payment below the thresholds", async () => {

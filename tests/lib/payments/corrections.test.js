@@ -3,7 +3,13 @@ import { test } from "node:test";
 
 import { sortEntries } from "../../../lib/finance/ledger.js";
 import { correctEntry, recordRefund, reverseEntry } from "../../../lib/payments/commands.js";
-import { createTestAccount, listRows, VAT_BUSINESS } from "../../support/accounts.js";
+import {
+  createTestAccount,
+  listRows,
+  openSecondPhone,
+  synchronizeAll,
+  VAT_BUSINESS,
+} from "../../support/accounts.js";
 import {
   buildLine,
   createSentInvoice,
@@ -64,6 +70,35 @@ test("corrects a refund", async () => {
   const entry = await correctEntry(context, { entryId: refund.id, amountCents: 12000 });
 
   assert.deepEqual([entry.kind, entry.amountCents], ["refund", -12000]);
+});
+
+test("corrects the method of a payment that a credit note has since made too large", async () => {
+  const { context, invoice, entryId } = await createPaidInvoice();
+  await issueCreditNote(context, invoice, [buildLine(12000)]);
+
+  const entry = await correctEntry(context, { entryId, method: "cheque" });
+
+  assert.deepEqual([entry.method, entry.amountCents], ["cheque", 100000]);
+});
+
+test("lists a second correction after the first", async () => {
+  const { context, entryId } = await createPaidInvoice();
+  const { id } = await correctEntry(context, { entryId, amountCents: 10000 });
+
+  await correctEntry(context, { entryId: id, amountCents: 20000 });
+
+  assert.deepEqual(listAmounts(context), [100000, -100000, 10000, -10000, 20000]);
+});
+
+test("counts an entry once when two offline phones correct it", async () => {
+  const { context, entryId } = await createPaidInvoice();
+  await synchronizeAll(context);
+  const phones = [context, await openSecondPhone(context)];
+
+  for (const phone of phones) await correctEntry(phone, { entryId, amountCents: 10000 });
+  await synchronizeAll(...phones);
+
+  for (const phone of phones) assert.deepEqual(listAmounts(phone), [100000, -100000, 10000]);
 });
 
 test("locks an entry at midnight in Paris at the end of its month", async () => {

@@ -2,6 +2,7 @@ import { selectBusiness } from "../business/selectors.js";
 import { createSelector } from "../store/createSelector.js";
 import {
   addMonths,
+  findEarliest,
   findLatest,
   getLastDate,
   getLastMonth,
@@ -9,6 +10,7 @@ import {
   shiftPeriod,
 } from "./periods.js";
 import { getDeclarationFrequency, getSetupDate, isMicroEnterprise } from "./regime.js";
+import { selectFirstEntryMonth, selectPeriodEntries } from "./selectors.js";
 
 // The first declaration covers the starting period and the three months after it.
 const FIRST_DEFERRAL_MONTH_COUNT = 3;
@@ -29,18 +31,33 @@ export function getDeadline(business, period) {
   return getLastDate(addMonths(findLatest(getLastMonth(period), deferredMonth), 1));
 }
 
-/** The app asks for no declaration of a period that ended before this date. */
-export function getTrackingStartDate(business) {
+function getTrackingStartDate(business) {
   return findLatest(getSetupDate(business), business.startDate);
 }
 
-/** Returns the periods from `firstDate` to `today`, or to a start of activity after `today`. */
-export function listDeclarationPeriods(business, firstDate, today) {
+/**
+ * Tells whether the app asks for the declaration of `period`. One that ended before Business Setup
+ * counts only if it has ledger entries and its deadline was still ahead.
+ */
+export function selectIsTracked(state, period) {
+  const business = selectBusiness(state);
+  const startDate = getTrackingStartDate(business);
+  return (
+    period >= getDeclarationPeriod(business, startDate) ||
+    (getDeadline(business, period) >= startDate && selectPeriodEntries(state, period).length > 0)
+  );
+}
+
+/** Returns every period since Business Setup or the oldest ledger entry, the latest first. */
+export function selectDeclarationPeriods(state, today) {
+  const business = selectBusiness(state);
+  if (!business || !isMicroEnterprise(business)) return [];
+  const firstDate = findEarliest(getTrackingStartDate(business), selectFirstEntryMonth(state));
   const lastDate = findLatest(today, getTrackingStartDate(business));
   const lastPeriod = getDeclarationPeriod(business, lastDate);
   const periods = [getDeclarationPeriod(business, firstDate)];
   while (periods.at(-1) < lastPeriod) periods.push(shiftPeriod(periods.at(-1), 1));
-  return periods;
+  return periods.reverse();
 }
 
 /**
@@ -53,13 +70,13 @@ export function selectDeclarationMark({ declarations }, period) {
 
 /** Returns `{ period, deadline }` for each tracked period that is not declared, oldest first. */
 export const selectUndeclaredPeriods = createSelector(
-  ["business", "declarations"],
-  (businessTable, declarations, today) => {
-    const business = selectBusiness({ business: businessTable });
-    if (!business || !isMicroEnterprise(business)) return [];
-    return listDeclarationPeriods(business, getTrackingStartDate(business), today)
-      .filter((period) => !selectDeclarationMark({ declarations }, period))
-      .map((period) => ({ period, deadline: getDeadline(business, period) }));
+  ["business", "declarations", "ledgerEntries"],
+  (business, declarations, ledgerEntries, today) => {
+    const state = { business, declarations, ledgerEntries };
+    return selectDeclarationPeriods(state, today)
+      .filter((period) => !selectDeclarationMark(state, period) && selectIsTracked(state, period))
+      .map((period) => ({ period, deadline: getDeadline(selectBusiness(state), period) }))
+      .reverse();
   },
 );
 

@@ -5,19 +5,13 @@ import { createSelector } from "../store/createSelector.js";
 import { runTransaction } from "../store/transaction.js";
 import {
   getDeadline,
-  getDeclarationPeriod,
-  getTrackingStartDate,
-  listDeclarationPeriods,
   selectDeclarationMark,
+  selectDeclarationPeriods,
+  selectIsTracked,
   selectUndeclaredPeriods,
 } from "./deadlines.js";
-import { findEarliest, getLastMonth, listMonths } from "./periods.js";
-import { isMicroEnterprise } from "./regime.js";
-import {
-  selectFirstEntryMonth,
-  selectMonthTurnoverCents,
-  selectPeriodFigures,
-} from "./selectors.js";
+import { getLastMonth, listMonths } from "./periods.js";
+import { selectMonthTurnoverCents, selectPeriodFigures } from "./selectors.js";
 
 /** URSSAF's form takes whole euros, and no negative amount. */
 function roundDeclarableCents(turnoverCents) {
@@ -41,10 +35,10 @@ function selectDifferenceCents(state, period) {
   return roundDeclarableCents(currentCents) - roundDeclarableCents(declaredCents);
 }
 
-function getStatus(business, { period, deadline, declaredDate, differenceCents }, today) {
+function selectStatus(state, { period, deadline, declaredDate, differenceCents }, today) {
   if (declaredDate) return differenceCents === 0 ? "declared" : "changed";
   if (!hasPeriodEnded(period, today)) return "open";
-  if (period < getDeclarationPeriod(business, getTrackingStartDate(business))) return "untracked";
+  if (!selectIsTracked(state, period)) return "untracked";
   return deadline < today ? "late" : "due";
 }
 
@@ -61,15 +55,7 @@ export function selectDeclaration(state, period, today) {
     declaredDate: selectDeclarationMark(state, period)?.date ?? null,
     differenceCents: selectDifferenceCents(state, period),
   };
-  return { ...declaration, status: getStatus(business, declaration, today) };
-}
-
-/** Returns every period since Business Setup or the oldest ledger entry, the latest first. */
-export function selectDeclarationPeriods(state, today) {
-  const business = selectBusiness(state);
-  if (!isMicroEnterprise(business)) return [];
-  const firstDate = findEarliest(getTrackingStartDate(business), selectFirstEntryMonth(state));
-  return listDeclarationPeriods(business, firstDate, today).reverse();
+  return { ...declaration, status: selectStatus(state, declaration, today) };
 }
 
 /** Returns the number of periods that are past their deadline, and that changed once declared. */

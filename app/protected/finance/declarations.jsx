@@ -13,7 +13,7 @@ import { useI18n } from "../../../hooks/useI18n.js";
 import { useStore } from "../../../hooks/useStore.js";
 import { useToday } from "../../../hooks/useToday.js";
 import { SPACING } from "../../../lib/design/tokens.js";
-import { selectDeclarationPeriods } from "../../../lib/finance/declarations.js";
+import { selectDeclarationPeriods } from "../../../lib/finance/deadlines.js";
 
 /** The route's optional `year` narrows the list, if that year has declarations. */
 export default function DeclarationsScreen({ navigation, route }) {

@@ -96,6 +96,15 @@ test("asks for no declaration of the months before Business Setup", async () => 
   assert.equal(getDeclaration(context, "2027-02").status, "untracked");
 });
 
+test("asks for the month before Business Setup once it has a receipt", async () => {
+  const context = await createAccountOn("2027-05-10");
+
+  await addReceipt(context, 500000, { date: "2027-04-20" });
+
+  assert.deepEqual(listDeadlines(context)[0], { period: "2027-04", deadline: "2027-05-31" });
+  assert.equal(getDeclaration(context, "2027-04").status, "due");
+});
+
 test("asks for no declaration before a future start of activity", async () => {
   const context = await createAccountOn("2027-01-08", { startDate: "2027-03-06" });
 

@@ -14,6 +14,19 @@ import { Platform } from "react-native";
 
 const MAX_BLUR_INTENSITY = 1;
 
+let secureFlagCallCount = 0;
+
+/**
+ * The library ignores a key that it already holds, but a recreated activity has lost the window
+ * flag. Each call therefore takes a new key, then releases the previous one.
+ */
+async function setSecureFlag(isSecure) {
+  const previousKey = String(secureFlagCallCount);
+  secureFlagCallCount += 1;
+  if (isSecure) await preventScreenCaptureAsync(String(secureFlagCallCount));
+  await allowScreenCaptureAsync(previousKey);
+}
+
 export const biometrics = {
   isAvailable: isEnrolledAsync,
 
@@ -27,7 +40,7 @@ export const biometrics = {
   /** Hides the app switcher's snapshot. On Android, the same window flag blocks screenshots. */
   async setSnapshotHidden(isHidden) {
     if (Platform.OS === "android") {
-      await (isHidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
+      await setSecureFlag(isHidden);
       return;
     }
     // Each enabling call adds its own observers, so the earlier ones are removed first.

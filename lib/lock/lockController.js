@@ -1,7 +1,7 @@
 import { createObservable } from "../observable.js";
 import { selectIsLockEnabled } from "./selectors.js";
 
-/** How long a picker or a share sheet may keep the app in the background without locking it. */
+/** How long a system screen may keep the app in the background without locking it. */
 export const SYSTEM_UI_GRACE_MS = 60_000;
 
 /**
@@ -13,6 +13,7 @@ export function createLockController({ store, services: { biometrics, clock, sys
   const state = createObservable({ isLocked: isEnabled(), hasBeenUnlocked: !isEnabled() });
   let isPromptDue = isEnabled();
   let isAuthenticating = false;
+  let isInBackground = false;
   let graceStartMs = null;
 
   function engageLock() {
@@ -20,15 +21,21 @@ export function createLockController({ store, services: { biometrics, clock, sys
     state.setState({ ...state.getState(), isLocked: true });
   }
 
+  // Monotonic time stops while the phone sleeps, so the grace period uses the wall clock.
+  function startGracePeriod() {
+    graceStartMs = clock.getNow().getTime();
+  }
+
   function handleBackground() {
+    isInBackground = true;
     // Android's passcode screen is another activity, so the prompt itself backgrounds the app.
     if (!isEnabled() || isAuthenticating) return;
-    // Monotonic time stops while the phone sleeps, so the grace period uses the wall clock.
-    if (systemUi.isOpen()) graceStartMs = clock.getNow().getTime();
+    if (systemUi.isOpen()) startGracePeriod();
     else engageLock();
   }
 
   function handleForeground() {
+    isInBackground = false;
     if (graceStartMs !== null) {
       const elapsedMs = clock.getNow().getTime() - graceStartMs;
       graceStartMs = null;
@@ -50,8 +57,10 @@ export function createLockController({ store, services: { biometrics, clock, sys
       isAuthenticating = true;
       isPromptDue = false;
       try {
-        if (await biometrics.authenticate(promptTexts))
-          state.setState({ isLocked: false, hasBeenUnlocked: true });
+        if (!(await biometrics.authenticate(promptTexts))) return;
+        // The user may have left during the prompt, and no other "background" event follows.
+        if (isInBackground) startGracePeriod();
+        state.setState({ isLocked: false, hasBeenUnlocked: true });
       } finally {
         isAuthenticating = false;
       }

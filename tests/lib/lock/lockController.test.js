@@ -48,6 +48,25 @@ test("does not prompt again after a cancelled prompt backgrounded the app", asyn
   assert.equal(controller.handleAppState("active"), false);
 });
 
+/** Returns whether the app is locked `durationMs` after a prompt succeeded in the background. */
+async function isLockedAfterBackgroundUnlock(durationMs) {
+  const { controller, clock } = await createLockedController();
+  const prompt = controller.requestUnlock({});
+  controller.handleAppState("background");
+  await prompt;
+  clock.advance(durationMs);
+  controller.handleAppState("active");
+  return controller.state.getState().isLocked;
+}
+
+test("stays unlocked on return from the passcode screen", async () => {
+  assert.equal(await isLockedAfterBackgroundUnlock(500), false);
+});
+
+test("locks again when the user left as the prompt succeeded", async () => {
+  assert.equal(await isLockedAfterBackgroundUnlock(SYSTEM_UI_GRACE_MS + 1), true);
+});
+
 test("stays off when the enabling prompt fails", async () => {
   const context = await createTestAccount();
   context.services.biometrics.queuedOutcomes.push(false);

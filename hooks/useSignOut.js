@@ -15,20 +15,28 @@ export function useEndSession() {
   };
 }
 
-/** Returns an action that asks first, with a warning when the server lacks some changes. */
-export function useSignOut() {
+/** Returns `(unsentCount)`, which signs out after a confirmation that warns of unsent changes. */
+export function useConfirmSignOut() {
   const { t } = useI18n();
   const { confirm } = useFeedback();
-  const { store } = useAccount();
   const endSession = useEndSession();
-  return async () => {
-    const count = selectUnsentCount(store.getState());
+  return async (unsentCount = 0) => {
+    const hasUnsentChanges = unsentCount > 0;
     const isConfirmed = await confirm({
       title: t("account.signOut.title"),
-      message: count > 0 ? t("account.signOut.unsent", { count }) : t("account.signOut.message"),
+      message: hasUnsentChanges
+        ? t("account.signOut.unsent", { count: unsentCount })
+        : t("account.signOut.message"),
       confirmLabel: t("auth.signOut"),
-      isDestructive: count > 0,
+      isDestructive: hasUnsentChanges,
     });
     if (isConfirmed) await endSession();
   };
+}
+
+/** Returns the sign-out action of a screen whose store is open. */
+export function useSignOut() {
+  const { store } = useAccount();
+  const confirmSignOut = useConfirmSignOut();
+  return () => confirmSignOut(selectUnsentCount(store.getState()));
 }

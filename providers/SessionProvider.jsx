@@ -28,7 +28,7 @@ export function useUser() {
 
 export default function SessionProvider({ children }) {
   const services = useServices();
-  const { dialog, showError } = useFeedback();
+  const { dialog, message, showError } = useFeedback();
   const [session, setSession] = useState(null);
 
   useEffect(() => {
@@ -38,12 +38,15 @@ export default function SessionProvider({ children }) {
       showError,
     );
     return auth.subscribe((user) => {
-      // An open question can name a client, and would stay above the sign-in screen.
-      if (!user) dialog.getState()?.close(false);
+      if (!user) {
+        // A dialog or a message can name a client, and would stay above the sign-in screen.
+        dialog.getState()?.close(false);
+        message.setState(null);
+      }
       setSession((current) => ({ ...applyUser(current, user), isSignedOut: !user }));
       writeCachedUser(keyValueStorage, user).catch(showError);
     });
-  }, [services, dialog, showError]);
+  }, [services, dialog, message, showError]);
 
   // Only the auth service's report counts: an empty cache does not prove that nobody is signed in.
   const isSignedOut = session?.isSignedOut;

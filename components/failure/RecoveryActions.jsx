@@ -1,5 +1,5 @@
 import { useI18n } from "../../hooks/useI18n.js";
-import { useEndSession } from "../../hooks/useSignOut.js";
+import { useConfirmSignOut } from "../../hooks/useSignOut.js";
 import { restoreFromServer } from "../../lib/account/localData.js";
 import { useFeedback } from "../../providers/FeedbackProvider.jsx";
 import { useServices } from "../../providers/ServicesProvider.jsx";
@@ -12,7 +12,7 @@ export default function RecoveryActions({ isRestorable, onRestored }) {
   const { confirm } = useFeedback();
   const services = useServices();
   const { uid } = useUser();
-  const endSession = useEndSession();
+  const confirmSignOut = useConfirmSignOut();
 
   async function handleRestore() {
     const isConfirmed = await confirm({
@@ -30,7 +30,7 @@ export default function RecoveryActions({ isRestorable, onRestored }) {
       {isRestorable && (
         <Button variant="secondary" label={t("account.failure.restore")} onPress={handleRestore} />
       )}
-      <Button variant="link" label={t("auth.signOut")} onPress={endSession} />
+      <Button variant="link" label={t("auth.signOut")} onPress={() => confirmSignOut()} />
     </>
   );
 }

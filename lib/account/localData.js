@@ -35,22 +35,28 @@ async function releaseStoredAccounts(services) {
   await runSteps(uids.map((uid) => () => releaseAccountData(services, uid)));
 }
 
+/** Removes the copies of an account's data that are outside its store. */
+function clearDerivedData(services) {
+  return runSteps([
+    async () => services.widgets.clear(),
+    async () => services.liveActivity.clear(),
+    async () => services.notifications.clear(),
+    () => services.fileSystem.clearExports(),
+  ]);
+}
+
 /** Removes what ended sessions left on the phone. Call it only while nobody is signed in. */
 export function cleanUpEndedSessions(services) {
   return queueLifecycleTask(services, () =>
-    runSteps([
-      async () => services.widgets.clear(),
-      async () => services.liveActivity.clear(),
-      async () => services.notifications.clear(),
-      () => services.fileSystem.clearExports(),
-      () => releaseStoredAccounts(services),
-    ]),
+    runSteps([() => clearDerivedData(services), () => releaseStoredAccounts(services)]),
   );
 }
 
-/** Removes every row and image of `uid`, unsent changes included. */
+/** Removes everything that the phone holds of the signed-in `uid`, unsent changes included. */
 export function eraseLocalData(services, uid) {
-  return queueLifecycleTask(services, () => removeAccountData(services, uid));
+  return queueLifecycleTask(services, () =>
+    runSteps([() => clearDerivedData(services), () => removeAccountData(services, uid)]),
+  );
 }
 
 /**

@@ -81,6 +81,16 @@ test("finishes a deletion whose replies were lost", async () => {
   await expectErased(context);
 });
 
+test("an interrupted deletion leaves no widget content", async () => {
+  const { services, credentials } = await openDeletion();
+  injectFault(services.callables, "call", { code: "timeout", isReplyLost: true });
+
+  await submitDeletion("DELETE", credentials.password);
+
+  await expectText("The deletion is not finished");
+  expect(services.widgets.getTimeline()).toBeNull();
+});
+
 test("finishes at start-up a deletion begun elsewhere, unsent changes included", async () => {
   const context = await createTestAccount();
   await createClient(context);

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { enableLock } from "../../lib/lock/commands.js";
 import { createTestAccount, listRows, openSecondPhone } from "../support/accounts.js";
 import { createClient } from "../support/billing.js";
 import { expectText, renderApp, tapControl } from "../support/screens.jsx";
@@ -21,6 +22,29 @@ test("restores corrupt data from the server and sends the unsent changes", async
 
   await expectText("Up to date");
   expect(listRows(await openSecondPhone(context), "contacts")).toHaveLength(1);
+});
+
+test("a restore leads to the lock, not to the data", async () => {
+  const context = await createTestAccount();
+  await enableLock(context, {});
+  await corruptShard(context, "business", context.uid);
+  context.services.biometrics.queuedOutcomes.push(false);
+  renderApp(context.services);
+
+  await confirmRestore();
+
+  await expectText("Alidade is locked");
+  expect(screen.queryByText("Camille Martin", { includeHiddenElements: true })).toBeNull();
+});
+
+test("asks before signing out of a store that does not open", async () => {
+  const { services } = await createTestAccount();
+  injectFault(services.keyValueStorage, "multiGet", { code: "io" });
+  renderApp(services);
+
+  await tapControl("Sign out");
+
+  await expectText("Sign out?");
 });
 
 test("offers a retry and no restore after a failed read", async () => {

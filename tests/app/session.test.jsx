@@ -59,6 +59,18 @@ test("an unsent change waits for its own account, unseen by another", async () =
   expect(listRows(await openSecondPhone(otherAccount), "contacts")).toHaveLength(0);
 });
 
+test("a message of the ended session is not shown on the sign-in screen", async () => {
+  const context = await createTestAccount();
+  await launchApp(context);
+  await tapControl(/^Sync:/);
+  await tapControl("Sync now");
+  await expectText("Sync finished");
+
+  await act(() => context.services.auth.signOut());
+
+  expect(screen.queryByText("Sync finished")).toBeNull();
+});
+
 test("a revoked session says so and keeps unsent changes", async () => {
   const context = await launchWithUnsentClient();
 

@@ -1,6 +1,18 @@
 import { HttpsError, onCall } from "firebase-functions/https";
+import * as logger from "firebase-functions/logger";
 
 import { BusinessRuleError } from "./domain/errors.js";
+
+function translateError(error) {
+  if (error instanceof HttpsError) return error;
+  if (error instanceof BusinessRuleError) {
+    const { code, values } = error;
+    return new HttpsError("failed-precondition", error.message, { code, values });
+  }
+  logger.error("Callable handler failed", error);
+  // The default status is "internal", which the client SDK also reports for a lost connection.
+  return new HttpsError("unknown", "Callable handler failed");
+}
 
 /**
  * Returns a callable that requires a signed-in user. A `BusinessRuleError` from `handler` reaches
@@ -12,9 +24,7 @@ export function defineCallable(handler, options = {}) {
     try {
       return await handler(request);
     } catch (error) {
-      if (!(error instanceof BusinessRuleError)) throw error;
-      const { code, values } = error;
-      throw new HttpsError("failed-precondition", error.message, { code, values });
+      throw translateError(error);
     }
   });
 }

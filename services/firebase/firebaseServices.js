@@ -10,8 +10,8 @@ import { createRemoteDatabase } from "./remoteDatabase.js";
 
 /** Returns the SDK clients of a Firebase project, and the base URL of its HTTP functions. */
 export function createFirebaseClients({ config, persistence, appName }) {
-  // At the default level, Firestore prints each failed request, rows included, to the device log.
-  setLogLevel("error");
+  // Firestore would print each failed request, rows included, to the device log. Callers get the error.
+  setLogLevel("silent");
   const app = initializeApp(config, {
     name: appName ?? "alidade",
     automaticDataCollectionEnabled: false,

@@ -4,7 +4,7 @@ import { ServiceError } from "../errors.js";
 export const STORAGE_NAMESPACE = "alidade/v1/";
 
 // Android cannot read back a value above about 2 MB.
-export const MAX_VALUE_BYTES = 1_500_000;
+const MAX_VALUE_BYTES = 1_500_000;
 
 // iOS inlines shorter values in a manifest, and can lose a value that shrinks below this length.
 const MIN_VALUE_LENGTH = 1025;

@@ -1,6 +1,6 @@
 import { groupItems, memoizeByObject } from "../collections.js";
 
-export const SHARD_COUNT = 64;
+const SHARD_COUNT = 64;
 
 const NO_ROWS = Object.freeze([]);
 

@@ -4,7 +4,8 @@ import fastCheck from "fast-check";
 
 import { createEmulatorBackend } from "../../support/emulatorBackend.js";
 import { assertProperty } from "../../support/properties.js";
-import { checkHistory, historyArbitrary } from "../../support/twoPhoneHistory.js";
+import { historyArbitrary } from "../../support/twoPhoneActions.js";
+import { checkHistory } from "../../support/twoPhoneHistory.js";
 
 test("two phones converge and keep each payment once under the real rules", () =>
   assertProperty(

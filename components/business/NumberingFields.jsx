@@ -1,6 +1,8 @@
 import { getYear } from "../../functions/domain/dates.js";
+import { formatDocumentNumber } from "../../functions/domain/numbering.js";
 import { useI18n } from "../../hooks/useI18n.js";
 import { useToday } from "../../hooks/useToday.js";
+import { parseSequence } from "../../lib/business/schemas.js";
 import Card from "../ui/Card.jsx";
 import Columns from "../ui/Columns.jsx";
 import Disclosure from "../ui/Disclosure.jsx";
@@ -14,8 +16,13 @@ export default function NumberingFields({ form, usedSeries = [] }) {
   const year = getYear(useToday());
   const lastQuoteField = form.getField("lastQuoteSequence");
   const lastInvoiceField = form.getField("lastInvoiceSequence");
-  const formatExample = (prefix) =>
-    t("setup.numberExample", { prefix: prefix.trim().toUpperCase(), year });
+
+  function formatExample(series, lastSequenceText) {
+    const lastSequence = (parseSequence(lastSequenceText) ?? 0) + 1;
+    const number = formatDocumentNumber(form.values, { series, year, lastSequence });
+    return t("setup.numberExample", { number: number.replace(/\s/g, "").toUpperCase() });
+  }
+
   return (
     <Section title={t("setup.numbering")}>
       <Card>
@@ -23,13 +30,13 @@ export default function NumberingFields({ form, usedSeries = [] }) {
           <TextField
             type="code"
             label={t("setup.quotePrefix")}
-            hint={formatExample(form.values.quotePrefix)}
+            hint={formatExample("quote", lastQuoteField.value)}
             {...form.getField("quotePrefix")}
           />
           <TextField
             type="code"
             label={t("setup.invoicePrefix")}
-            hint={formatExample(form.values.invoicePrefix)}
+            hint={formatExample("invoice", lastInvoiceField.value)}
             {...form.getField("invoicePrefix")}
           />
         </Columns>
@@ -42,6 +49,7 @@ export default function NumberingFields({ form, usedSeries = [] }) {
         {usedSeries.length < 2 && (
           <Disclosure
             label={t("setup.otherTool", { year })}
+            isInitiallyExpanded={Boolean(lastQuoteField.value || lastInvoiceField.value)}
             hasError={Boolean(lastQuoteField.error || lastInvoiceField.error)}
           >
             <Text color="muted">{t("setup.otherToolHint")}</Text>

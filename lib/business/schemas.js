@@ -38,6 +38,9 @@ export const SETUP_DEFAULTS = {
 
 const MAX_SEQUENCE = 999_999;
 
+// Matches "41/2027", whose last digits are not the sequence, but not "F-2027-2031".
+const TRAILING_YEAR_PATTERN = /^\D*(?!20\d\d\D)\d.*\D20\d\d\s*$/;
+
 function definePrefix() {
   return string()
     .trim()
@@ -45,8 +48,9 @@ function definePrefix() {
     .matches(PREFIX_PATTERN, { message: { code: "invalidPrefix" } });
 }
 
-/** "41" and a whole number such as "F-2027-0041" both give 41. */
-function parseSequence(text) {
+/** "41" and a whole number such as "F-2027-0041" both give 41. Other text gives null. */
+export function parseSequence(text) {
+  if (TRAILING_YEAR_PATTERN.test(text)) return null;
   const match = text.trim().match(/^(?:\w[\w /-]*[/_-]|[a-z]+ ?)?(\d+)$/i);
   return match ? Number(match[1]) : null;
 }

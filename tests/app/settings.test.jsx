@@ -56,3 +56,22 @@ test("refuses an IBAN with a wrong digit", async () => {
 
   await expectText(/^This IBAN is not valid/);
 });
+
+test("shows the number that follows the last one from another tool", async () => {
+  await openSettings();
+  await tapControl("Business details");
+  await tapControl(/another tool/);
+
+  await fillFields({ "Last invoice": "41" });
+
+  await expectText(/F-2027-0042/);
+});
+
+test("warns that a new activity keeps the contribution rate", async () => {
+  await openSettings();
+  await tapControl("Business details");
+
+  await tapControl("Services");
+
+  await expectText(/^Your contribution rate does not change/);
+});

@@ -4,6 +4,7 @@ import IdentityFields from "../../../components/business/IdentityFields.jsx";
 import MentionFields from "../../../components/business/MentionFields.jsx";
 import NumberingFields from "../../../components/business/NumberingFields.jsx";
 import TaxFields from "../../../components/business/TaxFields.jsx";
+import Banner from "../../../components/ui/Banner.jsx";
 import Button from "../../../components/ui/Button.jsx";
 import Card from "../../../components/ui/Card.jsx";
 import FormBody from "../../../components/ui/FormBody.jsx";
@@ -57,7 +58,11 @@ export default function BusinessDetailsScreen({ navigation }) {
       <FormBody footer={<Button label={t("common.save")} onPress={form.submit} />}>
         <MentionFields form={form} />
         <IdentityFields form={form} />
-        <TaxFields form={form} />
+        <TaxFields form={form}>
+          {form.values.activityType !== initialValues.activityType && (
+            <Banner message={t("settings.details.rateUnchanged")} />
+          )}
+        </TaxFields>
         <NumberingFields form={form} usedSeries={usedSeries} />
         <Card>
           <SelectField

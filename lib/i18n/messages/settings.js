@@ -43,6 +43,8 @@ export const fr = {
   },
   details: {
     saved: "Enregistré. Les documents déjà émis ne changent pas.",
+    rateUnchanged:
+      "Votre taux de cotisations ne change pas avec l’activité. Vérifiez-le ensuite dans les réglages.",
     mentions: "Sur vos documents",
     iban: "IBAN",
     ibanHint: "Ajoute vos coordonnées bancaires et un QR code de virement aux factures.",
@@ -138,6 +140,8 @@ export const en = {
   },
   details: {
     saved: "Saved. Documents already issued do not change.",
+    rateUnchanged:
+      "Your contribution rate does not change with the activity. Check it next in Settings.",
     mentions: "On your documents",
     iban: "IBAN",
     ibanHint: "Adds your bank details and a transfer QR code to invoices.",

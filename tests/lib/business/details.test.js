@@ -25,9 +25,21 @@ test("refuses to change the last number of a used series", async () => {
   });
 });
 
-test("reads the sequence from a whole document number", () => {
-  assert.equal(numberingSchema.fields.lastInvoiceSequence.cast("F-2027-0041"), 41);
-});
+for (const [text, expectedSequence] of [
+  ["F-2027-0041", 41],
+  ["F-2027-2031", 2031],
+  ["2031", 2031],
+]) {
+  test(`reads the sequence ${expectedSequence} from "${text}"`, () => {
+    assert.equal(numberingSchema.fields.lastInvoiceSequence.cast(text), expectedSequence);
+  });
+}
+
+for (const text of ["4/2027", "F-041-2027"]) {
+  test(`refuses "${text}", which ends with its year`, () => {
+    assert.equal(numberingSchema.fields.lastInvoiceSequence.isValidSync(text), false);
+  });
+}
 
 for (const invoicePrefix of ["d", "", "F-1", "ABCDEFGHIJK"]) {
   test(`refuses the invoice prefix "${invoicePrefix}" beside the quote prefix "D"`, () => {

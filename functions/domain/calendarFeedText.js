@@ -1,6 +1,7 @@
 import ICAL from "ical.js";
 
 import { FEED_UID_SUFFIX } from "./calendarFeed.js";
+import { listMissingExclusions } from "./eventOverrides.js";
 import { DAY_MS, formatInstant, getOffsetMs, listTransitions, toWallMs } from "./wallClock.js";
 
 // Components and properties are jCal arrays (RFC 7265), which ical.js escapes and folds.
@@ -31,7 +32,7 @@ function buildTimeProperty(name, instant, { isAllDay, rrule, timeZone }) {
   return [name, { tzid: timeZone }, "date-time", wallClock];
 }
 
-function buildEvent(event, hasTitles) {
+function buildEvent(event, events, hasTitles) {
   const title = hasTitles ? event.title.replace(/\p{Cc}+/gu, " ") : BUSY_TITLE;
   const properties = [
     ["uid", {}, "text", event.id + FEED_UID_SUFFIX],
@@ -41,7 +42,9 @@ function buildEvent(event, hasTitles) {
     ["summary", {}, "text", title],
   ];
   if (event.rrule) {
-    const excludedStarts = [...(event.excludedStarts ?? [])].sort();
+    const excludedStarts = listMissingExclusions(event, events)
+      .concat(event.excludedStarts ?? [])
+      .sort();
     properties.push(
       ["rrule", {}, "recur", ICAL.Recur.fromString(event.rrule).toJSON()],
       ...excludedStarts.map((start) => buildTimeProperty("exdate", start, event)),
@@ -85,6 +88,9 @@ export function buildFeedText(events, { hasTitles, now }) {
     ["x-wr-calname", {}, "unknown", "Alidade"],
     ["refresh-interval", {}, "duration", "PT15M"],
   ];
-  const components = [...timeZones, ...ownEvents.map((event) => buildEvent(event, hasTitles))];
+  const components = [
+    ...timeZones,
+    ...ownEvents.map((event) => buildEvent(event, ownEvents, hasTitles)),
+  ];
   return ICAL.stringify(["vcalendar", properties, components]);
 }

@@ -1,12 +1,17 @@
 import { assertRule } from "../../functions/domain/errors.js";
+import {
+  getOverrideId,
+  getSeriesId,
+  listMissingExclusions,
+} from "../../functions/domain/eventOverrides.js";
 import { runTransaction } from "../store/transaction.js";
 import { findOccurrence } from "./recurrence.js";
+import { selectOccurrence } from "./selectors.js";
 import {
   buildAlignedFields,
   deductPastCount,
   findMovedStart,
   getMovedFirstDate,
-  getOverrideId,
   hasOccurrenceBefore,
   truncateSeries,
 } from "./series.js";
@@ -14,12 +19,19 @@ import {
 /** The part of a series that an edit or a deletion applies to. */
 export const SCOPES = ["occurrence", "following", "all"];
 
+/** Returns `event` with the start of each of its overrides in `excludedStarts`. */
+function restoreExclusions(state, event) {
+  const missingStarts = event.rrule ? listMissingExclusions(event, state.events.rows) : [];
+  const restoredStarts = missingStarts.filter((start) => findOccurrence(event, start));
+  return { ...event, excludedStarts: [...(event.excludedStarts ?? []), ...restoredStarts] };
+}
+
 /** Returns the event, or undefined if another phone has removed it or its occurrence at `start`. */
 function findEditableEvent(state, eventId, start) {
   const event = state.events.get(eventId);
-  if (!event || (event.rrule && !findOccurrence(event, start))) return undefined;
+  if (!event || !selectOccurrence(state, eventId, start)) return undefined;
   assertRule(!event.externalId, "eventReadOnly");
-  return { excludedStarts: [], ...event };
+  return restoreExclusions(state, event);
 }
 
 function excludeOccurrence(transaction, { id, excludedStarts }, start) {
@@ -92,6 +104,10 @@ export function deleteEvent(context, { eventId, start, scope }) {
       excludeOccurrence(transaction, event, start);
       return;
     }
+
+    // Without its exclusion, the original of a deleted override would reappear.
+    const series = transaction.state.events.get(getSeriesId(event));
+    if (series) transaction.save("events", restoreExclusions(transaction.state, series));
 
     const isPartial = event.rrule && scope === "following" && hasOccurrenceBefore(event, start);
     if (isPartial) transaction.save("events", truncateSeries(event, start));

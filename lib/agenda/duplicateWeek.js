@@ -1,12 +1,12 @@
 import { addCalendarDays, countDaysBetween } from "../../functions/domain/dates.js";
 import { assertRule } from "../../functions/domain/errors.js";
+import { getSeriesId } from "../../functions/domain/eventOverrides.js";
 import { DAY_MS, formatInstant, toInstantMs, toWallMs } from "../../functions/domain/wallClock.js";
 import { selectTimeZone } from "../business/selectors.js";
 import { runTransaction } from "../store/transaction.js";
 import { getDateSpan } from "./days.js";
 import { getWeekStart } from "./periods.js";
 import { selectOccurrencesOfDays } from "./selectors.js";
-import { isOverride } from "./series.js";
 
 export function selectWeekOccurrences(state, date) {
   return selectOccurrencesOfDays(state, getWeekStart(date), 7);
@@ -19,7 +19,7 @@ export function selectCopyableEvents(state, date) {
   return selectWeekOccurrences(state, date)
     .map(({ eventId }) => state.events.get(eventId))
     .filter((event) => {
-      if (event.rrule || event.externalId || isOverride(event)) return false;
+      if (event.rrule || event.externalId || getSeriesId(event)) return false;
       const { startDate } = getDateSpan(event, selectTimeZone(state));
       return startDate >= weekStart && startDate < nextWeekStart;
     });

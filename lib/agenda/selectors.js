@@ -1,4 +1,5 @@
 import { addCalendarDays, getMonth } from "../../functions/domain/dates.js";
+import { getOverrideId } from "../../functions/domain/eventOverrides.js";
 import { DAY_MS, formatInstant, getInstant } from "../../functions/domain/wallClock.js";
 import { selectTimeZone } from "../business/selectors.js";
 import { groupItems, memoizeByObject, sortAscending } from "../collections.js";
@@ -26,13 +27,18 @@ function listUtcMonths({ rangeStart, rangeEnd }) {
   return months;
 }
 
+function isOverridden(events, occurrence) {
+  return Boolean(occurrence.rrule && events.get(getOverrideId(occurrence, occurrence.start)));
+}
+
 function listOccurrences(events, range) {
   const keys = [SEVERAL_MONTHS, ...listUtcMonths(range)];
   const occurrences = events.shards
     .map(indexShard)
     .flatMap((index) => keys.flatMap((key) => index.get(key) ?? []))
     .filter(({ rrule, start, end }) => start < range.rangeEnd && (rrule || end > range.rangeStart))
-    .flatMap((event) => expandOccurrences(event, range));
+    .flatMap((event) => expandOccurrences(event, range))
+    .filter((occurrence) => !isOverridden(events, occurrence));
   return sortAscending(occurrences, ({ start, end, eventId }) => start + end + eventId);
 }
 
@@ -58,7 +64,6 @@ export const selectUpcomingOccurrences = createSelector(["events"], (events, now
     occurrences = listOccurrences(events, {
       rangeStart: formatInstant(nowMs),
       rangeEnd: formatInstant(nowMs + dayCount * DAY_MS),
-      maxCount: UPCOMING_COUNT,
     });
     if (occurrences.length >= UPCOMING_COUNT) break;
   }
@@ -75,5 +80,7 @@ export function selectOccurrence(state, eventId, start) {
   const event = state.events.get(eventId);
   if (!event) return undefined;
   const startMs = Date.parse(event.rrule && start ? start : event.start);
-  return Number.isNaN(startMs) ? undefined : findOccurrence(event, formatInstant(startMs));
+  if (Number.isNaN(startMs)) return undefined;
+  const occurrence = findOccurrence(event, formatInstant(startMs));
+  return occurrence && !isOverridden(state.events, occurrence) ? occurrence : undefined;
 }

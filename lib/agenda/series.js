@@ -15,21 +15,10 @@ import { expandOccurrences, findOccurrence } from "./recurrence.js";
 import { formatRuleParts, parseRuleParts } from "./recurrenceRule.js";
 import { formatUntil, getWeekday } from "./repeatValues.js";
 
-// An occurrence edited on its own is an "override": a one-off row whose id derives from its series
-// and its original date. The series lists the original start in `excludedStarts`.
-
 const MAX_SEARCH_MONTHS = 1200;
 
 function getLocalDate(series, start) {
   return getWallClock(start, series.timeZone).date;
-}
-
-export function getOverrideId(series, start) {
-  return `${series.id}_${getLocalDate(series, start)}`;
-}
-
-export function isOverride(event) {
-  return /_\d{4}-\d\d-\d\d$/.test(event.id);
 }
 
 /**

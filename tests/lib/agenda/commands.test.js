@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { buildFeedText } from "../../../functions/domain/calendarFeedText.js";
 import { deleteEvent, updateEvent } from "../../../lib/agenda/commands.js";
 import { eventSchema, getEventValues, moveStart } from "../../../lib/agenda/eventForm.js";
 import { selectOccurrencesOfDays } from "../../../lib/agenda/selectors.js";
@@ -10,7 +11,7 @@ import {
   openSecondPhone,
   synchronizeAll,
 } from "../../support/accounts.js";
-import { createTestEvent, describeAgenda } from "../../support/agenda.js";
+import { createTestEvent, describeAgenda, expandWithIcalJs } from "../../support/agenda.js";
 
 /** Returns an account with a series at 09:00, by default on the Mondays from 4 January. */
 async function createSeries(repeat, date = "2027-01-04") {
@@ -140,6 +141,50 @@ test("two phones that edit the same occurrence end with one copy", async () => {
   await synchronizeAll(context, secondPhone);
 
   assert.equal(describeStarts(context, "2027-01-12"), "01-04 11:00, 01-11 09:00");
+});
+
+/** Returns an account whose 11 and 18 January were each moved on a different offline phone. */
+async function createConcurrentOverrides() {
+  const context = await createSeries();
+  await synchronizeAll(context);
+  const secondPhone = await openSecondPhone(context);
+  await moveOccurrence(context, "2027-01-11", "occurrence", { time: "10:00" });
+  context.services.clock.advance(1000);
+  await moveOccurrence(secondPhone, "2027-01-18", "occurrence", { time: "11:00" });
+  await synchronizeAll(context, secondPhone);
+  return context;
+}
+
+test("two phones that edit different occurrences end with one copy of each", async () => {
+  const context = await createConcurrentOverrides();
+  assert.equal(describeStarts(context), "01-04 09:00, 01-11 10:00, 01-18 11:00, 01-25 09:00");
+});
+
+test("the feed has one copy of occurrences edited on two phones", async () => {
+  const context = await createConcurrentOverrides();
+  const text = buildFeedText(listRows(context, "events"), { now: context.services.clock.getNow() });
+  assert.deepEqual(
+    expandWithIcalJs(text, "2027-01-20").map((bounds) => bounds.slice(5, 16)),
+    ["01-04T08:00", "01-11T09:00", "01-18T10:00"],
+  );
+});
+
+test("occurrences edited on two phones are not doubled when their series moves", async () => {
+  const context = await createConcurrentOverrides();
+  await moveOccurrence(context, "2027-01-04", "all", { date: "2027-01-05" });
+  assert.equal(describeStarts(context), "01-05 09:00, 01-11 10:00, 01-18 11:00, 01-26 09:00");
+});
+
+test("occurrences edited on two phones are deleted with their series", async () => {
+  const context = await createConcurrentOverrides();
+  await deleteOccurrence(context, "2027-01-04", "all");
+  assert.deepEqual(listRows(context, "events"), []);
+});
+
+test("deleting an occurrence edited on the earlier phone does not restore the original", async () => {
+  const context = await createConcurrentOverrides();
+  await deleteOccurrence(context, "2027-01-11", "all");
+  assert.equal(describeStarts(context), "01-04 09:00, 01-18 11:00, 01-25 09:00");
 });
 
 test("refuses to edit an occurrence that has been deleted", async () => {

@@ -7,8 +7,13 @@ import { assertOccurrenceCount } from "./importLimits.js";
 // floating, and is several times slower.
 
 const TIME_PATTERN = /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d:\d\d)(Z)?|T::)?$/;
-// rrule can loop forever on a sub-daily rule with time filters.
-const UNSUPPORTED_RULE = /FREQ=(HOUR|MINUTE|SECOND)LY.*BY(HOUR|MINUTE|SECOND|SETPOS)/;
+// rrule tests each period against these filters in turn, which can take minutes or never end.
+const UNSUPPORTED_RULES = [
+  /FREQ=(HOUR|MINUTE|SECOND)LY.*;BY/,
+  /FREQ=(DAILY|WEEKLY).*;BY(MONTHDAY|YEARDAY|WEEKNO)/,
+  /FREQ=DAILY.*;(BYSETPOS|COUNT.*;BYMONTH)/,
+];
+const MAX_STARTS_PER_DAY = 48;
 
 export function readText(component, name, maxLength = MAX_NAME_LENGTH) {
   return String(component.getFirstPropertyValue(name) ?? "")
@@ -21,8 +26,11 @@ export function readText(component, name, maxLength = MAX_NAME_LENGTH) {
 
 /** Returns `{ wallMs, instantMs, zone, isDate }` for each value of the properties `name`. */
 function readTimes(component, name, defaultZone, getZone) {
+  let valueCount = 0;
   return component.getAllProperties(name).flatMap((property) => {
     const [, { tzid }, , ...values] = property.toJSON();
+    valueCount += values.length;
+    assertOccurrenceCount(valueCount);
     return values.map((value) => {
       const [, date, time, utcSuffix] = TIME_PATTERN.exec(value) ?? [];
       const wallMs = Date.parse(`${date}T${time ?? "00:00:00"}Z`);
@@ -48,6 +56,17 @@ function getEndMs(start, end, duration) {
   return start.isDate ? start.zone.toInstantMs(start.wallMs + DAY_MS) : start.instantMs + MINUTE_MS;
 }
 
+function isSupportedRule(recur) {
+  const startsPerDay = ["BYHOUR", "BYMINUTE", "BYSECOND"].reduce(
+    (product, name) => product * (recur.parts[name]?.length ?? 1),
+    1,
+  );
+  const rrule = recur.toString();
+  return (
+    startsPerDay <= MAX_STARTS_PER_DAY && !UNSUPPORTED_RULES.some((pattern) => pattern.test(rrule))
+  );
+}
+
 function readRule(component) {
   const recur = component.getFirstPropertyValue("rrule");
   const rrule = recur?.toString() ?? null;
@@ -56,7 +75,7 @@ function readRule(component) {
   // A counted rule is expanded from its first start, however long ago that was.
   assertOccurrenceCount(count);
   const range = component.getFirstProperty("recurrence-id")?.getParameter("range");
-  if (range || component.hasProperty("exrule") || UNSUPPORTED_RULE.test(rrule)) {
+  if (range || component.hasProperty("exrule") || (recur && !isSupportedRule(recur))) {
     throw new RangeError(`Unsupported recurrence: RRULE ${rrule}, RANGE ${range} or an EXRULE`);
   }
   return rrule;

@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import { object } from "yup";
 
 import { getInstant, MINUTE_MS } from "../../functions/domain/wallClock.js";
@@ -9,10 +10,14 @@ import { saveDeviceValue, selectDeviceValue } from "../store/deviceState.js";
 import { getShardIndex } from "../store/table.js";
 import { runTransaction } from "../store/transaction.js";
 import { hashText } from "./hashText.js";
+import { runImportSteps } from "./importSteps.js";
 import { addCalendarMonths } from "./periods.js";
 
 const STATUS_KEY = "calendarImport";
 const MIN_FETCH_INTERVAL_MS = 15 * MINUTE_MS;
+// Finding that a calendar is over a limit costs megabytes of download or seconds of work.
+const OVER_LIMIT_INTERVAL_MS = 6 * 60 * MINUTE_MS;
+const OVER_LIMIT_CODES = ["calendarTooLarge", "calendarTooManyOccurrences", "calendarTooComplex"];
 const PAST_MONTHS = 3;
 const FUTURE_MONTHS = 12;
 const MAX_URL_LENGTH = 2000;
@@ -47,27 +52,42 @@ function saveStatus(context, url, fields) {
 
 async function fetchOccurrences({ services, store }, url) {
   const text = await services.calendarFetcher.fetchText(url);
-  const { parseCalendar } = await import("./parseCalendar.js");
+  const { parseCalendarInSteps } = await import("./parseCalendar.js");
   const timeZone = selectTimeZone(store.getState());
   const today = selectToday(store.getState(), services.clock.getNow());
-  return parseCalendar(text, {
+  const steps = parseCalendarInSteps(text, {
     rangeStart: getInstant({ date: addCalendarMonths(today, -PAST_MONTHS) }, timeZone),
     rangeEnd: getInstant({ date: addCalendarMonths(today, FUTURE_MONTHS) }, timeZone),
     timeZone,
   });
+  return runImportSteps(steps, services.clock);
+}
+
+/** Compares one of `occurrences` with the table `events` in each step. */
+function* diffOccurrences(events, occurrences) {
+  const rowIds = new Set();
+  const changedRows = [];
+  for (const occurrence of occurrences) {
+    // Every phone derives the same id, so two phones never create the same event twice.
+    const id = `import-${hashText(occurrence.externalId)}`;
+    const storedRow = events.get(id);
+    if (!dequal({ ...storedRow, ...occurrence }, storedRow))
+      changedRows.push({ ...occurrence, id });
+    rowIds.add(id);
+    yield;
+  }
+  const staleRows = events.rows.filter(({ id, externalId }) => externalId && !rowIds.has(id));
+  return { changedRows, staleRows };
 }
 
 /** Makes the imported events equal to `occurrences`, for as long as `url` is the chosen URL. */
 async function replaceImportedEvents(context, url, occurrences) {
-  // Every phone derives the same id, so two phones never create the same event twice.
-  const rows = occurrences.map((row) => ({ ...row, id: `import-${hashText(row.externalId)}` }));
-  const rowIds = new Set(rows.map(({ id }) => id));
-  const { events } = context.store.getState();
-  const staleRows = events.rows.filter(({ id, externalId }) => externalId && !rowIds.has(id));
+  const steps = diffOccurrences(context.store.getState().events, occurrences);
+  const { changedRows, staleRows } = await runImportSteps(steps, context.services.clock);
 
-  async function commitInChunks(changedRows, writeRow) {
+  async function commitInChunks(rows, writeRow) {
     // Sorting by shard makes each commit rewrite a few shards instead of all of them.
-    const sortedRows = sortAscending(changedRows, ({ id }) => getShardIndex(id));
+    const sortedRows = sortAscending(rows, ({ id }) => getShardIndex(id));
     for (const chunk of chunkItems(sortedRows, ROWS_PER_COMMIT)) {
       await runTransaction(context, (transaction) => {
         if (selectImportUrl(transaction.state) !== url) return;
@@ -75,7 +95,7 @@ async function replaceImportedEvents(context, url, occurrences) {
       });
     }
   }
-  await commitInChunks(rows, (transaction, row) => transaction.save("events", row));
+  await commitInChunks(changedRows, (transaction, row) => transaction.save("events", row));
   await commitInChunks(staleRows, (transaction, { id }) => transaction.remove("events", id));
 }
 
@@ -104,7 +124,7 @@ export async function disconnectCalendar(context) {
   await storeOccurrences(context, null, []);
 }
 
-/** Imports the calendar again if 15 minutes have passed. A failure is stored in the status. */
+/** Imports the calendar again once its interval has passed. A failure is stored in the status. */
 export async function refreshCalendar(context) {
   const { services, store } = context;
   const url = selectImportUrl(store.getState());
@@ -116,8 +136,10 @@ export async function refreshCalendar(context) {
   }
 
   const now = services.clock.getNow();
-  const { attemptedAt } = selectImportStatus(store.getState());
-  const isRecent = attemptedAt && Math.abs(now - new Date(attemptedAt)) < MIN_FETCH_INTERVAL_MS;
+  const { attemptedAt, error: lastError } = selectImportStatus(store.getState());
+  const isOverLimit = OVER_LIMIT_CODES.includes(lastError?.code);
+  const intervalMs = isOverLimit ? OVER_LIMIT_INTERVAL_MS : MIN_FETCH_INTERVAL_MS;
+  const isRecent = attemptedAt && Math.abs(now - new Date(attemptedAt)) < intervalMs;
   if (isRecent || !(await services.network.isOnline())) return;
 
   await saveStatus(context, url, { attemptedAt: now.toISOString() });

@@ -14,6 +14,7 @@ const ERROR_FIELDS = {
   calendarMalformed: "url",
   calendarInvalidEvent: "url",
   calendarUnknownZone: "url",
+  calendarTooComplex: "url",
   calendarTooLarge: "url",
   calendarTooManyOccurrences: "url",
 };

@@ -50,6 +50,7 @@ export const fr = {
     calendarInvalidEvent:
       "Les dates ou la répétition de l’événement « {{title}} » sont illisibles.",
     calendarUnknownZone: "Le calendrier utilise un fuseau horaire inconnu : « {{tzid}} ».",
+    calendarTooComplex: "Ce calendrier est trop long à lire. Publiez-en une période plus courte.",
     calendarTooLarge: "Le calendrier dépasse {{max}} Mo.",
     calendarTooManyOccurrences:
       "Le calendrier compte plus de {{max, number}} événements, répétitions comprises.",
@@ -105,6 +106,7 @@ export const en = {
     calendarMalformed: "The calendar file is incomplete or damaged.",
     calendarInvalidEvent: "The dates or the repetition of the event “{{title}}” can’t be read.",
     calendarUnknownZone: "The calendar uses an unknown time zone: “{{tzid}}”.",
+    calendarTooComplex: "This calendar takes too long to read. Publish a shorter period of it.",
     calendarTooLarge: "The calendar exceeds {{max}} MB.",
     calendarTooManyOccurrences:
       "The calendar has more than {{max, number}} events, counting repetitions.",

@@ -81,6 +81,37 @@ test("fetches at most every 15 minutes", async () => {
   assert.equal(context.services.calendarFetcher.requestedUrls.length, 2);
 });
 
+/** Makes each reading of the monotonic clock `stepMs` later than the previous one. */
+function simulateSlowSteps({ services }, stepMs) {
+  let monotonicMs = 0;
+  services.clock.getMonotonicMs = () => (monotonicMs += stepMs);
+}
+
+test("a long import lets timers run before it has read the whole file", async () => {
+  const context = await createTestAccount();
+  serveText(context, buildCalendarText(buildBooking("First", "20270112"), ["UID:invalid"]));
+  simulateSlowSteps(context, 100);
+  let hasTimerRun = false;
+  setTimeout(() => (hasTimerRun = true), 0);
+
+  await assert.rejects(connectCalendar(context, { url }), { code: "calendarInvalidEvent" });
+  assert.equal(hasTimerRun, true);
+});
+
+test("refuses a calendar that takes more than 30 seconds to read", async () => {
+  const context = await createTestAccount();
+  serveText(context, CALENDAR_TEXT);
+  simulateSlowSteps(context, 5000);
+  await assert.rejects(connectCalendar(context, { url }), { code: "calendarTooComplex" });
+});
+
+test("fetches a calendar that is over a limit only every 6 hours", async () => {
+  const context = await createConnectedAccount();
+  serveText(context, CALENDAR_TEXT.padEnd(10_000_001));
+  for (const minutes of [15, 15, 344, 1]) await refreshAfter(context, minutes);
+  assert.equal(context.services.calendarFetcher.requestedUrls.length, 3);
+});
+
 test("an unchanged calendar queues nothing to sync", async () => {
   const context = await createConnectedAccount();
   await synchronizeAll(context);

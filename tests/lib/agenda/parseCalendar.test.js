@@ -162,6 +162,31 @@ const REFUSALS = [
     buildCalendarText([...EVENT, "RRULE:FREQ=HOURLY;INTERVAL=2;BYHOUR=4"]),
     "calendarInvalidEvent",
   ],
+  ...[
+    "FREQ=SECONDLY;BYMONTH=2;BYMONTHDAY=30",
+    "FREQ=DAILY;BYMONTH=2;BYMONTHDAY=29;COUNT=1000",
+    "FREQ=DAILY;BYMONTH=2;BYDAY=MO;COUNT=1000",
+    `FREQ=YEARLY;BYDAY=MO;BYMINUTE=${[...Array(60).keys()]};BYSECOND=${[...Array(60).keys()]}`,
+  ].map((rrule) => [
+    `the slow rule ${rrule.slice(0, 40)}`,
+    buildCalendarText([...EVENT, `RRULE:${rrule}`]),
+    "calendarInvalidEvent",
+  ]),
+  [
+    "a time zone whose clocks change every second",
+    readFixture("outlook").replace("FREQ=YEARLY", "FREQ=SECONDLY"),
+    "calendarUnknownZone",
+  ],
+  [
+    "an event of 200,000 lines",
+    buildCalendarText([...EVENT, "X-A:\n".repeat(200_000)]),
+    "calendarTooComplex",
+  ],
+  [
+    "an event without its END line",
+    buildCalendarText(EVENT, EVENT).replace("END:VEVENT\r\n", ""),
+    "calendarMalformed",
+  ],
   [
     "a date that does not exist",
     buildCalendarText(["DTSTART:20270230T090000Z"]),

@@ -17,7 +17,14 @@ import {
 // A group is delivered up to five minutes before some of its reminders are due. Their delivery
 // times are stored by key, so that rescheduling during those minutes does not repeat them.
 const EARLY_DELIVERIES_KEY = "earlyReminderDeliveries";
-const INPUT_TABLES = ["events", "followUps", "contacts", "declarations", "business"];
+const INPUT_TABLES = [
+  "events",
+  "followUps",
+  "contacts",
+  "declarations",
+  "ledgerEntries",
+  "business",
+];
 // Lets the screen render a commit first, and merges the commits of a pull or an import.
 const RESCHEDULE_DELAY_MS = 300;
 // Android's battery restrictions can delay a notification that is due.

@@ -1,8 +1,7 @@
 import { getWallClock } from "../../functions/domain/wallClock.js";
 import { selectTimeZone } from "../business/selectors.js";
 import { buildLink } from "../links/links.js";
-import { selectIsLockEnabled } from "../lock/selectors.js";
-import { selectTimer, selectTimerSummary } from "../pomodoro/selectors.js";
+import { selectPublicTimerTitle, selectTimer } from "../pomodoro/selectors.js";
 import { advanceTimer, createBreakTimer, formatCountdown } from "../pomodoro/timer.js";
 import { SURFACE_COLORS } from "./timeline.js";
 
@@ -18,7 +17,7 @@ export function buildCountdown(state, now, { t }) {
   const pausedMs = timer.remainingMs ?? 0;
   const pausedClock = formatCountdown(pausedMs);
   const isWork = phase === "work";
-  const title = isWork && !selectIsLockEnabled(state) ? selectTimerSummary(state).title : "";
+  const title = isWork ? selectPublicTimerTitle(state) : "";
   const describeEnd = (key, instant) =>
     t(`surfaces.timer.${key}`, { time: getWallClock(instant, selectTimeZone(state)).time });
 

@@ -1,10 +1,7 @@
-import { storeImage } from "../lib/media/cache.js";
+import { pickImages } from "../lib/media/picking.js";
 import { useAccount } from "../providers/AccountProvider.jsx";
 import { useFeedback } from "../providers/FeedbackProvider.jsx";
 import { useI18n } from "./useI18n.js";
-
-const PHOTO_OPTIONS = { maxSizePx: 1600, keepsTransparency: false };
-const LOGO_OPTIONS = { maxSizePx: 600, keepsTransparency: true };
 
 /**
  * Returns `pickImages({ source, limit, isLogo })`, where `source` is "library" or "camera". It
@@ -20,24 +17,14 @@ export function useImagePicker() {
     const isConfirmed = await confirm({
       title: t(`media.denied.${source}`),
       message: t("media.denied.message"),
-      confirmLabel: t("media.denied.openSettings"),
+      confirmLabel: t("common.openSettings"),
     });
     if (isConfirmed) await linking.openSettings();
   }
 
-  return async function pickImages({ source, limit = 1, isLogo = false }) {
-    if (!(await imagePicker.requestAccess(source))) {
-      await offerSettings(source);
-      return [];
-    }
-    const options = isLogo ? LOGO_OPTIONS : PHOTO_OPTIONS;
-    const images = await imagePicker.pick({ source, limit, ...options });
-    return Promise.all(
-      images.map(async ({ bytes, width, height }) => ({
-        localUri: await storeImage(context, bytes),
-        width,
-        height,
-      })),
-    );
+  return async (options) => {
+    if (await imagePicker.requestAccess(options.source)) return pickImages(context, options);
+    await offerSettings(options.source);
+    return [];
   };
 }

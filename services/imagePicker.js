@@ -1,6 +1,7 @@
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -51,6 +52,18 @@ async function shrinkAsset(asset, { maxSizePx, keepsTransparency }) {
   }
 }
 
+async function shrinkAssets(assets, options) {
+  try {
+    const images = [];
+    for (const asset of assets) images.push(await shrinkAsset(asset, options));
+    return images;
+  } finally {
+    // These are the picker's own full-size copies, in the app's cache.
+    const files = assets.map(({ uri }) => new File(uri));
+    files.filter(({ exists }) => exists).forEach((file) => file.delete());
+  }
+}
+
 export const imagePicker = {
   /** Resolves to whether `source` may be used. The system's photo picker needs no permission. */
   requestAccess: async (source) =>
@@ -59,12 +72,12 @@ export const imagePicker = {
   /** Resolves to upright `{ bytes, width, height }` images, or to none if the user cancels. */
   async pick({ source, limit, ...options }) {
     const { assets } = await launchPicker(source, limit);
-    const images = [];
-    for (const asset of assets ?? []) {
-      images.push(await shrinkAsset(asset, options));
-      // This is the picker's own full-size copy, in the app's cache.
-      new File(asset.uri).delete();
-    }
-    return images;
+    return shrinkAssets(assets ?? [], options);
+  },
+
+  /** Resolves to the images of a `pick` during which Android destroyed the app's activity. */
+  async recoverImages(options) {
+    const result = await getPendingResultAsync();
+    return shrinkAssets(result?.assets ?? [], options);
   },
 };

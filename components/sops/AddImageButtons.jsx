@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { useI18n } from "../../hooks/useI18n.js";
 import { useImagePicker } from "../../hooks/useImagePicker.js";
 import { addSopImages, assertImageCount } from "../../lib/sops/imageCommands.js";
+import { trackImagePick } from "../../lib/sops/pickRecovery.js";
 import { MAX_IMAGE_COUNT } from "../../lib/sops/schemas.js";
 import { useAccount } from "../../providers/AccountProvider.jsx";
 import Button from "../ui/Button.jsx";
@@ -18,7 +19,8 @@ export default function AddImageButtons({ sopId, imageCount, onBeforeAdd }) {
 
   async function handleAdd(source) {
     assertImageCount(imageCount + 1);
-    const images = await pickImages({ source, limit: MAX_IMAGE_COUNT - imageCount });
+    const limit = MAX_IMAGE_COUNT - imageCount;
+    const images = await trackImagePick(context, sopId, () => pickImages({ source, limit }));
     if (images.length === 0) return;
     await onBeforeAdd?.();
     await addSopImages(context, { sopId, images });

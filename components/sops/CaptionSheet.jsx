@@ -3,8 +3,7 @@ import { useI18n } from "../../hooks/useI18n.js";
 import { setSopImageCaption } from "../../lib/sops/imageCommands.js";
 import { captionSchema } from "../../lib/sops/schemas.js";
 import { useAccount } from "../../providers/AccountProvider.jsx";
-import Button from "../ui/Button.jsx";
-import Sheet from "../ui/Sheet.jsx";
+import FormSheet from "../ui/FormSheet.jsx";
 import TextField from "../ui/TextField.jsx";
 
 export default function CaptionSheet({ image, number, onClose }) {
@@ -19,12 +18,7 @@ export default function CaptionSheet({ image, number, onClose }) {
     },
   });
   return (
-    <Sheet
-      title={t("sops.image.name", { number })}
-      isDirty={form.isDirty}
-      onClose={onClose}
-      footer={<Button label={t("common.save")} onPress={form.submit} />}
-    >
+    <FormSheet title={t("sops.image.name", { number })} form={form} onClose={onClose}>
       <TextField
         label={t("sops.image.caption")}
         multiline
@@ -32,6 +26,6 @@ export default function CaptionSheet({ image, number, onClose }) {
         onSubmit={form.submit}
         {...form.getField("caption")}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -59,6 +59,7 @@ const mediaCache = {
 
 const imagePicker = {
   requestAccess: async () => true,
+  recoverImages: async () => [],
   pick: async (options) =>
     Promise.all((await selectFiles(options.limit)).map((file) => shrinkFile(file, options))),
 };

@@ -1,6 +1,6 @@
 /**
- * `selectImages(images)` sets the `{ bytes, width, height }` result of the next pick; without it
- * the user cancels. `requests` records the options of each pick.
+ * `selectImages(images)` sets the `{ bytes, width, height }` result of the next pick or recovery;
+ * without it the user cancels. `requests` records the options of each pick.
  */
 export function createFakeImagePicker() {
   const deniedSources = new Set();
@@ -11,6 +11,7 @@ export function createFakeImagePicker() {
     selectImages: (images) => void selections.push(images),
     denyAccess: (source) => void deniedSources.add(source),
     requestAccess: async (source) => !deniedSources.has(source),
+    recoverImages: async () => selections.shift() ?? [],
     async pick(options) {
       requests.push(options);
       return selections.shift() ?? [];

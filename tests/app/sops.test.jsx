@@ -4,7 +4,7 @@ import DraggableFlatList from "react-native-draggable-flatlist";
 import { setSopImageCaption } from "../../lib/sops/imageCommands.js";
 import { createTestAccount, openSecondPhone, synchronizeAll } from "../support/accounts.js";
 import { BLUE_IMAGE, countServerImages, RED_IMAGE } from "../support/images.js";
-import { expectText, fillFields, launchApp, tapControl } from "../support/screens.jsx";
+import { expectText, fillFields, launchApp, renderApp, tapControl } from "../support/screens.jsx";
 import { createSop } from "../support/sops.js";
 
 async function createAccountWithSop(images = [RED_IMAGE, BLUE_IMAGE]) {
@@ -23,6 +23,17 @@ async function openList(context) {
 async function openSop(context) {
   await openList(context);
   await tapControl(/^Relevé/);
+}
+
+/** Stops the app while its camera is open, and returns the phone's services. */
+async function stopAppDuringCapture() {
+  const context = await createAccountWithSop();
+  context.services.imagePicker.pick = jest.fn(() => new Promise(() => {}));
+  await openSop(context);
+  await tapControl("Camera");
+  await waitFor(() => expect(context.services.imagePicker.pick).toHaveBeenCalled());
+  screen.unmount();
+  return context.services;
 }
 
 test("finds a duplicate made from the list", async () => {
@@ -84,6 +95,21 @@ test("links to the system settings when camera access is denied", async () => {
   await tapControl("Open settings");
 
   expect(context.services.linking.openedUrls).toEqual(["app-settings:"]);
+});
+
+test("adds the photo that was taken while the system stopped the app", async () => {
+  const services = await stopAppDuringCapture();
+  services.imagePicker.selectImages([RED_IMAGE]);
+
+  renderApp(services);
+
+  await expectText("Image 3");
+});
+
+test("reports a photo that the system did not keep", async () => {
+  renderApp(await stopAppDuringCapture());
+
+  await expectText(/^The phone closed Alidade before the image was added/);
 });
 
 test("states the limit instead of opening the picker on a full gallery", async () => {

@@ -4,7 +4,7 @@ import ExportButtons from "../../../components/sops/ExportButtons.jsx";
 import GallerySection from "../../../components/sops/GallerySection.jsx";
 import SopActions from "../../../components/sops/SopActions.jsx";
 import StepCard from "../../../components/sops/StepCard.jsx";
-import EmptyState from "../../../components/ui/EmptyState.jsx";
+import DeletedRowScreen from "../../../components/ui/DeletedRowScreen.jsx";
 import IconButton from "../../../components/ui/IconButton.jsx";
 import Screen from "../../../components/ui/Screen.jsx";
 import ScrollBody from "../../../components/ui/ScrollBody.jsx";
@@ -25,14 +25,7 @@ export default function SopScreen({ navigation, route }) {
   const sop = useStore(selectRow, "sops", sopId);
   const business = useStore(selectBusiness);
 
-  if (!sop) {
-    return (
-      <Screen>
-        <StackHeader title={t("sops.name")} />
-        <EmptyState icon="book-open" title={t("sops.deleted")} message={t("errors.sopNotFound")} />
-      </Screen>
-    );
-  }
+  if (!sop) return <DeletedRowScreen title={t("sops.name")} />;
 
   return (
     <Screen>

@@ -4,7 +4,6 @@ export const fr = {
     camera: "Accès à l’appareil photo refusé",
     library: "Accès aux photos refusé",
     message: "Autorisez Alidade dans les réglages du téléphone pour ajouter une image.",
-    openSettings: "Ouvrir les réglages",
   },
   errors: {
     imageUnavailable:
@@ -23,7 +22,6 @@ export const en = {
     camera: "Camera access is denied",
     library: "Photo access is denied",
     message: "Allow Alidade in the phone’s settings to add an image.",
-    openSettings: "Open settings",
   },
   errors: {
     imageUnavailable: "An image is not on this phone yet. Go online, sync, then try again.",

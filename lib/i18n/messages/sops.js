@@ -13,6 +13,8 @@ export const fr = {
   stepCount_other: "{{count}} étapes",
   imageCount_one: "{{count}} image",
   imageCount_other: "{{count}} images",
+  imagesAdded_one: "Image ajoutée",
+  imagesAdded_other: "{{count}} images ajoutées",
   actionsOf: "Actions : {{title}}",
   copySuffix: "(copie)",
   duplicated: "Procédure dupliquée",
@@ -79,6 +81,8 @@ export const fr = {
     sopTitleTooLong: "Un titre compte {{max}} caractères au maximum.",
     sopStepLimit: "Une procédure compte {{max}} étapes au maximum.",
     sopImageLimit: "Une procédure compte {{max}} images au maximum.",
+    sopImagePickInterrupted:
+      "Le téléphone a fermé Alidade avant l’ajout de l’image. Ajoutez-la de nouveau.",
     sopImageNotFound: "Cette image n’existe plus.",
     sopImageNotUploaded:
       "Une image est encore sur le téléphone qui l’a ajoutée. Synchronisez-le, puis réessayez.",
@@ -101,6 +105,8 @@ export const en = {
   stepCount_other: "{{count}} steps",
   imageCount_one: "{{count}} image",
   imageCount_other: "{{count}} images",
+  imagesAdded_one: "Image added",
+  imagesAdded_other: "{{count}} images added",
   actionsOf: "Actions: {{title}}",
   copySuffix: "(copy)",
   duplicated: "SOP duplicated",
@@ -167,6 +173,7 @@ export const en = {
     sopTitleTooLong: "A title has at most {{max}} characters.",
     sopStepLimit: "An SOP has at most {{max}} steps.",
     sopImageLimit: "An SOP has at most {{max}} images.",
+    sopImagePickInterrupted: "The phone closed Alidade before the image was added. Add it again.",
     sopImageNotFound: "This image no longer exists.",
     sopImageNotUploaded:
       "An image is still on the phone that added it. Sync that phone, then try again.",

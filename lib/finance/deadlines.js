@@ -16,7 +16,7 @@ import { selectFirstEntryMonth, selectPeriodEntries } from "./selectors.js";
 const FIRST_DEFERRAL_MONTH_COUNT = 3;
 
 /** Returns the month or the quarter that contains `date`, at the frequency of `business`. */
-export function getDeclarationPeriod(business, date) {
+function getDeclarationPeriod(business, date) {
   return getPeriod(date, getDeclarationFrequency(business) === "quarterly" ? "quarter" : "month");
 }
 

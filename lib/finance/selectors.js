@@ -16,7 +16,7 @@ const selectEntriesByMonth = createSelector(["ledgerEntries"], (ledgerEntries) =
   groupItems(ledgerEntries.rows, (entry) => getMonth(entry.date)),
 );
 
-export function selectMonthEntries(state, month) {
+function selectMonthEntries(state, month) {
   return selectEntriesByMonth(state).get(month) ?? [];
 }
 

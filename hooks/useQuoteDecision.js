@@ -1,5 +1,5 @@
 import { decideQuote } from "../lib/documents/quotes.js";
-import { selectRow } from "../lib/store/selectors.js";
+import { selectQuoteSignature } from "../lib/documents/signature.js";
 import { useAccount } from "../providers/AccountProvider.jsx";
 import { useFeedback } from "../providers/FeedbackProvider.jsx";
 import { useI18n } from "./useI18n.js";
@@ -10,7 +10,7 @@ export function useQuoteDecision({ document, status }) {
   const { t } = useI18n();
   const context = useAccount();
   const { confirm, showMessage } = useFeedback();
-  const isSigned = Boolean(useStore(selectRow, "quoteDecisions", document.id)?.signature);
+  const isSigned = Boolean(useStore(selectQuoteSignature, document.id));
   const isUndecided = document.type === "quote" && (status === "sent" || status === "expired");
 
   async function recordOutcome(outcome) {
@@ -27,24 +27,23 @@ export function useQuoteDecision({ document, status }) {
     });
   }
 
-  function confirmSignatureLoss() {
+  function confirmSignedRejection() {
     return confirm({
-      title: t("issuing.signing.eraseTitle"),
-      message: t("issuing.signing.eraseMessage"),
+      title: t("issuing.signing.rejectTitle"),
+      message: t("issuing.signing.rejectMessage"),
       confirmLabel: t("documents.actions.reject"),
-      isDestructive: true,
     });
   }
 
   return {
     isUndecided,
-    isSignable: isUndecided || (status === "accepted" && !isSigned),
+    isSignable: (isUndecided || status === "accepted") && !isSigned,
     confirmValidity,
     async acceptQuote() {
       if (await confirmValidity()) await recordOutcome("accepted");
     },
     async rejectQuote() {
-      if (!isSigned || (await confirmSignatureLoss())) await recordOutcome("rejected");
+      if (!isSigned || (await confirmSignedRejection())) await recordOutcome("rejected");
     },
   };
 }

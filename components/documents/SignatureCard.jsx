@@ -2,16 +2,16 @@ import { StyleSheet } from "react-native";
 
 import { useI18n } from "../../hooks/useI18n.js";
 import { useStore } from "../../hooks/useStore.js";
-import { selectRow } from "../../lib/store/selectors.js";
+import { selectQuoteSignature } from "../../lib/documents/signature.js";
 import ListRow from "../ui/ListRow.jsx";
 import RowGroup from "../ui/RowGroup.jsx";
 import SignatureImage from "./SignatureImage.jsx";
 
 export default function SignatureCard({ quoteId }) {
   const { t } = useI18n();
-  const decision = useStore(selectRow, "quoteDecisions", quoteId);
-  if (!decision?.signature) return null;
-  const { signerName, date, signature } = decision;
+  const quoteSignature = useStore(selectQuoteSignature, quoteId);
+  if (!quoteSignature) return null;
+  const { signerName, date, signature } = quoteSignature;
   return (
     <RowGroup>
       <ListRow

@@ -137,9 +137,18 @@ function planJob(generator, writer, contact, recency) {
     });
   }
 
-  const signatureFields = recency === 2 && { signerName: contact.name, signature: DEMO_SIGNATURE };
-  const recordDecision = (outcome, fields) => (date) =>
-    generator.addRow("quoteDecisions", { id: quote.id, outcome, date, ...fields });
+  function addSignature(date) {
+    const fields = { signerName: contact.name, signature: DEMO_SIGNATURE };
+    generator.addRow("quoteSignatures", {
+      ...fields,
+      id: `${quote.id}-signature`,
+      quoteId: quote.id,
+      date,
+    });
+  }
+
+  const recordDecision = (outcome) => (date) =>
+    generator.addRow("quoteDecisions", { id: quote.id, outcome, date });
   const payLastInvoice = (date) => writer.addFullPayment(invoices.at(-1), date);
 
   const isUnanswered = recency < 2 || recency % 13 === 0;
@@ -152,7 +161,8 @@ function planJob(generator, writer, contact, recency) {
   const isLate = recency === 7;
   return [
     [0, issueQuote],
-    [4, recordDecision("accepted", signatureFields)],
+    [4, recordDecision("accepted")],
+    ...(recency === 2 ? [[4, addSignature]] : []),
     ...(depositPct
       ? [
           [5, issueDeposit],

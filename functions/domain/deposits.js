@@ -34,6 +34,13 @@ export function findLiveFinalInvoice(quoteInvoices) {
   return listLiveInvoices(quoteInvoices, "finalInvoice")[0];
 }
 
+/** Tells whether a quote has a deposit or final invoice, draft or issued, that is not cancelled. */
+export function hasLiveInvoice(quoteInvoices) {
+  return ["depositInvoice", "finalInvoice"].some(
+    (kind) => listLiveInvoices(quoteInvoices, kind).length > 0,
+  );
+}
+
 /** Returns one deduction per live deposit, net of its credit notes. A draft's `number` is null. */
 export function buildDeductions(quoteInvoices) {
   return listLiveInvoices(quoteInvoices, "depositInvoice")

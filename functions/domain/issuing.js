@@ -9,7 +9,8 @@ import { validateDraft } from "./validateDraft.js";
 import { validateRelations } from "./validateRelations.js";
 
 // A `reader` exposes one account's rows, from the local store or a Firestore transaction:
-// `getBusiness()`, `getRow(table, id)` and `findRows(table, field, value)`.
+// `getBusiness()`, `getRow(table, id)`, `findRows(table, field, value)` and
+// `findRowsContaining(table, arrayField, values)`.
 
 /** Returns the rows that the snapshot of `draft` is made from, and its issue date at `now`. */
 export async function readSnapshotSources(reader, draft, now) {

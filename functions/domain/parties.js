@@ -18,6 +18,11 @@ export function isProfessional(contact) {
   return contact.category !== "consumer";
 }
 
+/** The Code de la commande publique and Chorus Pro apply to these clients only. */
+export function isFrenchPublicBody({ category, address }) {
+  return category === "publicBody" && address.country === "FR";
+}
+
 /** Returns the name under which a contact is invoiced and listed. */
 export function getContactName(contact) {
   return contact.company || contact.name;

@@ -15,18 +15,23 @@ export function isCancelled(invoice, creditNotes) {
   return creditNotes.some(isIssued) && calculateUncreditedCents(invoice, creditNotes) <= 0;
 }
 
-/** An acceptance that another phone recorded offline prevails over a revision. */
-export function isReplaced(decision, revisions) {
-  return decision?.outcome !== "accepted" && revisions.some(isIssued);
+/**
+ * `quoteInvoices` are the invoices and credit notes made from the quote. An amount that stands
+ * invoiced prevails over a rejection that another phone recorded offline.
+ */
+export function isAccepted(decision, quoteInvoices) {
+  if (decision?.outcome === "accepted") return true;
+  return sumField(quoteInvoices.filter(isIssued), "totalInclTaxCents") > 0;
 }
 
-function getQuoteStatus(quote, decision, revisions, today) {
-  if (isReplaced(decision, revisions)) return "replaced";
+function getQuoteStatus(quote, { decision, quoteInvoices = [], revisions = [], today }) {
+  if (isAccepted(decision, quoteInvoices)) return "accepted";
+  if (revisions.some(isIssued)) return "replaced";
   if (decision) return decision.outcome;
   return today > quote.validUntil ? "expired" : "sent";
 }
 
-function getInvoiceStatus(invoice, payments, creditNotes, today) {
+function getInvoiceStatus(invoice, { payments = [], creditNotes = [], today }) {
   if (isCancelled(invoice, creditNotes)) return "cancelled";
   if (calculateBalanceCents(invoice, payments, creditNotes) <= 0) return "paid";
   if (today > invoice.dueDate) return "overdue";
@@ -34,12 +39,9 @@ function getInvoiceStatus(invoice, payments, creditNotes, today) {
 }
 
 /** Derives the status from the facts. The stored `status` field can lag, so it is never read. */
-export function getDocumentStatus(
-  document,
-  { decision, revisions = [], payments = [], creditNotes = [], today },
-) {
+export function getDocumentStatus(document, facts) {
   if (!isIssued(document)) return "draft";
-  if (document.type === "quote") return getQuoteStatus(document, decision, revisions, today);
+  if (document.type === "quote") return getQuoteStatus(document, facts);
   if (document.creditedInvoiceId) return "sent";
-  return getInvoiceStatus(document, payments, creditNotes, today);
+  return getInvoiceStatus(document, facts);
 }

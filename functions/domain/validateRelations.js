@@ -8,16 +8,21 @@ import {
 import { buildDeductions, calculateRemainingTotals, findLiveFinalInvoice } from "./deposits.js";
 import { getDocumentKind, isIssued } from "./documentKind.js";
 import { assertRule } from "./errors.js";
-import { isCancelled } from "./status.js";
+import { isAccepted, isCancelled } from "./status.js";
+
+/** Returns `[quote, decision, quoteInvoices]`. */
+function readQuote(reader, quoteId) {
+  return Promise.all([
+    reader.getRow("documents", quoteId),
+    reader.getRow("quoteDecisions", quoteId),
+    reader.findRows("documents", "sourceQuoteId", quoteId),
+  ]);
+}
 
 /** Returns the accepted, not yet converted quote of `draft`, with its issued invoices. */
 async function readOpenQuote(reader, draft) {
-  const [quote, decision, quoteInvoices] = await Promise.all([
-    reader.getRow("documents", draft.sourceQuoteId),
-    reader.getRow("quoteDecisions", draft.sourceQuoteId),
-    reader.findRows("documents", "sourceQuoteId", draft.sourceQuoteId),
-  ]);
-  assertRule(quote && isIssued(quote) && decision?.outcome === "accepted", "quoteNotAccepted");
+  const [quote, decision, quoteInvoices] = await readQuote(reader, draft.sourceQuoteId);
+  assertRule(quote && isIssued(quote) && isAccepted(decision, quoteInvoices), "quoteNotAccepted");
   assertRule(quote.contactId === draft.contactId, "clientMismatch");
   const issuedInvoices = quoteInvoices.filter(isIssued);
   assertRule(!findLiveFinalInvoice(issuedInvoices), "quoteAlreadyConverted");
@@ -60,24 +65,19 @@ async function validateCreditNote(reader, draft) {
 }
 
 async function validateRevision(reader, draft) {
-  const [quote, decision] = await Promise.all([
-    reader.getRow("documents", draft.revisedQuoteId),
-    reader.getRow("quoteDecisions", draft.revisedQuoteId),
-  ]);
+  const [quote, decision, quoteInvoices] = await readQuote(reader, draft.revisedQuoteId);
   assertRule(
     draft.type === "quote" && quote?.type === "quote" && isIssued(quote),
     "quoteNotIssued",
   );
   assertRule(quote.contactId === draft.contactId, "clientMismatch");
-  assertRule(decision?.outcome !== "accepted", "revisedQuoteAccepted");
+  assertRule(!isAccepted(decision, quoteInvoices), "revisedQuoteAccepted");
 }
 
 /** A time entry is on at most one issued invoice that is not cancelled. */
-async function validateBilledTime(reader, draft) {
-  const entryIds = new Set(draft.timeEntryIds);
-  const missionInvoices = await reader.findRows("documents", "missionId", draft.missionId);
-  for (const invoice of missionInvoices.filter(isIssued)) {
-    if (!invoice.timeEntryIds?.some((id) => entryIds.has(id))) continue;
+async function validateBilledTime(reader, { timeEntryIds }) {
+  const invoices = await reader.findRowsContaining("documents", "timeEntryIds", timeEntryIds);
+  for (const invoice of invoices.filter(isIssued)) {
     const creditNotes = await reader.findRows("documents", "creditedInvoiceId", invoice.id);
     assertRule(isCancelled(invoice, creditNotes), "timeAlreadyInvoiced", {
       number: invoice.number,
@@ -93,5 +93,5 @@ export async function validateRelations(reader, draft) {
   else if (kind === "creditNote") await validateCreditNote(reader, draft);
   else assertRule(draft.deductions.length === 0, "deductionsChanged");
   if (draft.revisedQuoteId) await validateRevision(reader, draft);
-  if (draft.missionId && draft.timeEntryIds) await validateBilledTime(reader, draft);
+  if (draft.timeEntryIds) await validateBilledTime(reader, draft);
 }

@@ -9,6 +9,7 @@ import { attachFacturX } from "../facturx/attach.js";
 import { readImageDataUri } from "../media/images.js";
 import { createStateReader } from "../store/selectors.js";
 import { selectLogoSource } from "../templates/selectors.js";
+import { selectQuoteSignature } from "./signature.js";
 
 /**
  * Returns the `document` to print and the source of its `logo`. An issued document is printed as
@@ -35,11 +36,12 @@ async function readPrintInput({ store, services }, documentId) {
 }
 
 /** Returns the HTML of a `document` that has a snapshot. It throws if `logo` cannot be read. */
-export async function renderFrozenDocument(context, { document, logo }) {
+export async function renderFrozenDocument(context, { document, logo, balance }) {
   const { buildDocumentHtml } = await import("../export/document/documentHtml.js");
   return buildDocumentHtml(document, {
     logoDataUri: logo && (await readImageDataUri(context, logo)),
-    decision: context.store.getState().quoteDecisions.get(document.id),
+    balance,
+    quoteSignature: selectQuoteSignature(context.store.getState(), document.id),
   });
 }
 
@@ -47,10 +49,13 @@ export async function renderDocumentHtml(context, documentId) {
   return renderFrozenDocument(context, await readPrintInput(context, documentId));
 }
 
-/** Returns the PDF of `documentId` as `{ fileName, content, type }`. It needs no network. */
-export async function renderDocumentPdf(context, documentId) {
+/**
+ * Returns the PDF of `documentId` as `{ fileName, content, type }`. It needs no network. An
+ * invoice's `balance`, `{ amountCents, date }`, is printed and goes into its QR code.
+ */
+export async function renderDocumentPdf(context, documentId, { balance } = {}) {
   const { document, logo } = await readPrintInput(context, documentId);
-  const html = await renderFrozenDocument(context, { document, logo });
+  const html = await renderFrozenDocument(context, { document, logo, balance });
   const pdfBytes = await context.services.printer.printToPdf(html);
   return {
     fileName: buildDocumentFileName(document, "pdf"),

@@ -2,12 +2,13 @@ import {
   buildDeductions,
   calculateDepositBases,
   findLiveFinalInvoice,
+  hasLiveInvoice,
 } from "../../functions/domain/deposits.js";
 import { getDocumentKind, isIssued } from "../../functions/domain/documentKind.js";
 import { assertRule, BusinessRuleError } from "../../functions/domain/errors.js";
-import { isReplaced } from "../../functions/domain/status.js";
 import { calculateTotals } from "../../functions/domain/totals.js";
 import { applyVatTreatment } from "../../functions/domain/vatTreatment.js";
+import { sortDescending } from "../collections.js";
 import { getFormatters } from "../i18n/formatters.js";
 import { runTransaction } from "../store/transaction.js";
 import {
@@ -17,19 +18,27 @@ import {
   selectCurrentVatTreatment,
   writeDraft,
 } from "./drafts.js";
+import { selectDocumentStatus, selectIsQuoteAccepted } from "./summaries.js";
 
 /** Returns an accepted quote that has no live final invoice, with the invoices made from it. */
 function getOpenQuote(state, quoteId) {
-  assertRule(state.quoteDecisions.get(quoteId)?.outcome === "accepted", "quoteNotAccepted");
+  assertRule(selectIsQuoteAccepted(state, quoteId), "quoteNotAccepted");
   const quoteInvoices = state.documents.findRows("sourceQuoteId", quoteId);
   assertRule(!findLiveFinalInvoice(quoteInvoices), "quoteAlreadyConverted");
   return { quote: state.documents.get(quoteId), quoteInvoices };
 }
 
-function buildInvoiceFields(quote) {
+/** An order usually follows the quote, so its number comes from the quote's latest invoice. */
+export function selectPurchaseOrder({ documents }, quote) {
+  const invoices = documents.findRows("sourceQuoteId", quote.id).filter((row) => row.purchaseOrder);
+  return (sortDescending(invoices, (row) => row.updatedAt)[0] ?? quote).purchaseOrder;
+}
+
+function buildInvoiceFields(state, quote) {
   return {
     ...copyContent(quote),
     ...copyOrderDetails(quote),
+    purchaseOrder: selectPurchaseOrder(state, quote),
     type: "invoice",
     sourceQuoteId: quote.id,
   };
@@ -41,30 +50,38 @@ export function getNextFinalInvoiceId(quoteId, quoteInvoices) {
   return `${quoteId}-final-${finalInvoices.filter(isIssued).length + 1}`;
 }
 
-/**
- * Records the client's `outcome` ("accepted" or "rejected") and replaces any earlier decision,
- * signature included. Accepting turns a prospect into a client.
- */
-export function decideQuote(context, { quoteId, outcome, signerName = null, signature = null }) {
+function writeDecision(transaction, quoteId, outcome) {
+  const { state } = transaction;
+  const date = transaction.getToday();
+  const quote = state.documents.get(quoteId);
+  assertRule(quote?.type === "quote" && isIssued(quote), "quoteNotIssued");
+  assertRule(selectDocumentStatus(state, quote, date) !== "replaced", "quoteReplaced");
+  const contact = state.contacts.get(quote.contactId);
+  if (outcome === "rejected") {
+    const quoteInvoices = state.documents.findRows("sourceQuoteId", quoteId);
+    assertRule(!hasLiveInvoice(quoteInvoices), "quoteHasInvoices");
+  } else if (contact) {
+    // This automatic change must lose to an edit of the contact on another phone.
+    transaction.save(
+      "contacts",
+      { id: contact.id, kind: "client" },
+      { editedAt: contact.updatedAt },
+    );
+  }
+  return transaction.save("quoteDecisions", { id: quoteId, outcome, date });
+}
+
+/** Records the client's `outcome`, "accepted" or "rejected". Accepting makes a prospect a client. */
+export function decideQuote(context, { quoteId, outcome }) {
+  return runTransaction(context, (transaction) => writeDecision(transaction, quoteId, outcome));
+}
+
+/** Accepts the quote. The signature is a create-only row, which no later decision can replace. */
+export function signQuote(context, { quoteId, signerName, signature }) {
   return runTransaction(context, (transaction) => {
-    const { documents, contacts, quoteDecisions } = transaction.state;
-    const quote = documents.get(quoteId);
-    assertRule(quote?.type === "quote" && isIssued(quote), "quoteNotIssued");
-    const revisions = documents.findRows("revisedQuoteId", quoteId);
-    assertRule(!isReplaced(quoteDecisions.get(quoteId), revisions), "quoteReplaced");
-    if (outcome !== "accepted") {
-      assertRule(documents.findRows("sourceQuoteId", quoteId).length === 0, "quoteHasInvoices");
-    } else if (contacts.get(quote.contactId)) {
-      transaction.save("contacts", { id: quote.contactId, kind: "client" });
-    }
-    const date = transaction.getToday();
-    return transaction.save("quoteDecisions", {
-      id: quoteId,
-      outcome,
-      date,
-      signerName,
-      signature,
-    });
+    const { date } = writeDecision(transaction, quoteId, "accepted");
+    const id = transaction.createId();
+    return transaction.save("quoteSignatures", { id, quoteId, date, signerName, signature });
   });
 }
 
@@ -89,12 +106,13 @@ export function selectDepositCents(state, quoteId, depositPct) {
   }
 }
 
-export function createDepositDraft(context, { quoteId, depositPct }) {
+export function createDepositDraft(context, { quoteId, depositPct, purchaseOrder }) {
   return runTransaction(context, (transaction) => {
     const lines = buildDepositLines(transaction.state, quoteId, depositPct);
     const quote = transaction.state.documents.get(quoteId);
     return writeDraft(transaction, {
-      ...buildInvoiceFields(quote),
+      ...buildInvoiceFields(transaction.state, quote),
+      ...(purchaseOrder !== undefined && { purchaseOrder }),
       isDeposit: true,
       lines,
       notes: "",
@@ -107,6 +125,6 @@ export function convertQuote(context, quoteId) {
   return runTransaction(context, (transaction) => {
     const { quote, quoteInvoices } = getOpenQuote(transaction.state, quoteId);
     const id = getNextFinalInvoiceId(quoteId, quoteInvoices);
-    return writeDraft(transaction, { ...buildInvoiceFields(quote), id });
+    return writeDraft(transaction, { ...buildInvoiceFields(transaction.state, quote), id });
   });
 }

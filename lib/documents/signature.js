@@ -1,5 +1,6 @@
 import { object, string } from "yup";
 
+import { sortAscending } from "../collections.js";
 import { defineText, REQUIRED } from "../forms/fields.js";
 
 // A signature is SVG path data with integer coordinates inside `SIGNATURE_SIZE`.
@@ -39,3 +40,9 @@ export const signatureSchema = object({
     .max(MAX_SIGNATURE_LENGTH, { code: "signatureTooLong" })
     .test("drawn", { code: "signatureRequired" }, hasMinimumExtent),
 });
+
+/** Returns the signature row of `quoteId`, or undefined. Of two phones' rows, the first counts. */
+export function selectQuoteSignature({ quoteSignatures }, quoteId) {
+  const rows = quoteSignatures.findRows("quoteId", quoteId);
+  return sortAscending(rows, ({ updatedAt, id }) => `${updatedAt} ${id}`)[0];
+}

@@ -1,7 +1,12 @@
 import { getDocumentKind, isIssued } from "../../functions/domain/documentKind.js";
 import { sumField } from "../../functions/domain/money.js";
-import { getContactName } from "../../functions/domain/parties.js";
-import { calculateBalanceCents, getDocumentStatus } from "../../functions/domain/status.js";
+import { getContactName, isFrenchPublicBody } from "../../functions/domain/parties.js";
+import {
+  calculateBalanceCents,
+  getDocumentStatus,
+  isAccepted,
+  isCancelled,
+} from "../../functions/domain/status.js";
 import { calculateDocumentTotals } from "../../functions/domain/totals.js";
 import { selectCurrentDeductions } from "./drafts.js";
 
@@ -12,6 +17,7 @@ export function selectDocumentStatus({ documents, quoteDecisions, payments }, do
   if (document.type === "quote") {
     return getDocumentStatus(document, {
       decision: quoteDecisions.get(document.id),
+      quoteInvoices: documents.findRows("sourceQuoteId", document.id),
       revisions: documents.findRows("revisedQuoteId", document.id),
       today,
     });
@@ -21,6 +27,14 @@ export function selectDocumentStatus({ documents, quoteDecisions, payments }, do
     creditNotes: documents.findRows("creditedInvoiceId", document.id),
     today,
   });
+}
+
+export function selectIsQuoteAccepted({ documents, quoteDecisions }, quoteId) {
+  return isAccepted(quoteDecisions.get(quoteId), documents.findRows("sourceQuoteId", quoteId));
+}
+
+export function selectIsCancelled({ documents }, invoice) {
+  return isCancelled(invoice, documents.findRows("creditedInvoiceId", invoice.id));
 }
 
 export function selectBalanceCents({ documents, payments }, invoice) {
@@ -38,8 +52,7 @@ export function isPayable(document) {
 
 /** A French public body receives issued invoices and credit notes only through Chorus Pro. */
 export function requiresChorusPro({ type, snapshot }) {
-  const client = snapshot?.client;
-  return type === "invoice" && client?.category === "publicBody" && client.address.country === "FR";
+  return type === "invoice" && Boolean(snapshot) && isFrenchPublicBody(snapshot.client);
 }
 
 /** The stored total of a draft final invoice lags when one of its deposits changes. */

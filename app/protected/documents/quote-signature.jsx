@@ -18,7 +18,7 @@ import { useI18n } from "../../../hooks/useI18n.js";
 import { useStore } from "../../../hooks/useStore.js";
 import { MAX_FORM_WIDTH } from "../../../lib/design/tokens.js";
 import { calculateAdvanceCents } from "../../../lib/documents/advance.js";
-import { decideQuote } from "../../../lib/documents/quotes.js";
+import { signQuote } from "../../../lib/documents/quotes.js";
 import { signatureSchema } from "../../../lib/documents/signature.js";
 import { selectRow } from "../../../lib/store/selectors.js";
 import { useAccount } from "../../../providers/AccountProvider.jsx";
@@ -35,7 +35,7 @@ export default function QuoteSignatureScreen({ navigation, route }) {
     initialValues: { signerName: quote.snapshot.client.name, signature: "" },
     schema: signatureSchema,
     async onSubmit(values) {
-      await decideQuote(context, { ...values, quoteId, outcome: "accepted" });
+      await signQuote(context, { ...values, quoteId });
       showMessage(t("issuing.signing.done"));
       context.services.haptics.signalSuccess();
       navigation.goBack();

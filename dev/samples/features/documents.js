@@ -1,5 +1,5 @@
 import { renderDocumentPdf } from "../../../lib/documents/pdf.js";
-import { decideQuote } from "../../../lib/documents/quotes.js";
+import { signQuote } from "../../../lib/documents/quotes.js";
 import { storeImage } from "../../../lib/media/cache.js";
 import { saveTemplate } from "../../../lib/templates/commands.js";
 import { ACCENT_PRESETS } from "../../../lib/templates/schemas.js";
@@ -74,9 +74,8 @@ async function buildExemptSamples(printer) {
   });
   const quote = await createSentQuote(context, { contactId, depositPct: 30 });
   const unsignedSamples = await printDocuments(context, { "quote.pdf": quote });
-  await decideQuote(context, {
+  await signQuote(context, {
     quoteId: quote.id,
-    outcome: "accepted",
     signerName: "Hélène Roussel",
     signature: DEMO_SIGNATURE,
   });

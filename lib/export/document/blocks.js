@@ -4,10 +4,10 @@ import { markup } from "../html.js";
 import { CONTENT_WIDTH_PX } from "../pageGeometry.js";
 import { buildSplittableBlock, estimateHeightPx, wrapText } from "../pagination.js";
 import {
+  describeBalance,
   listBankParagraphs,
   listDueParagraphs,
   listPaymentMentions,
-  listPaymentParagraphs,
   listTotalRows,
 } from "./content.js";
 import { renderTransferQrCode } from "./transferQrCode.js";
@@ -48,11 +48,16 @@ export function buildTotalsBlock(document) {
   };
 }
 
-export function buildPaymentBlock(document) {
-  const terms = listPaymentParagraphs(document);
+/** With a `balance`, the block states it and the QR code pays it instead of the total. */
+export function buildPaymentBlock(document, balance) {
+  const balanceText = describeBalance(document, balance);
+  const dueParagraphs = [...listDueParagraphs(document), balanceText].filter(Boolean);
+  const mentions = listPaymentMentions(document.snapshot);
+  const terms = [...dueParagraphs, ...mentions];
   if (terms.length === 0) return null;
   const bankDetails = listBankParagraphs(document);
-  const qrCode = renderTransferQrCode(document);
+  const qrCode = renderTransferQrCode(document, balance?.amountCents ?? document.totalInclTaxCents);
+  const caption = balanceText ? "Payez le solde" : "Scannez pour payer";
   const { width, height } = qrCode ? QR_CODE_PX : { width: 0, height: 0 };
   const textWidthPx = CONTENT_WIDTH_PX - PANEL_PADDING_PX.horizontal - width;
   const textHeightPx =
@@ -61,9 +66,9 @@ export function buildPaymentBlock(document) {
     heightPx: PANEL_HEIGHT_PX + Math.max(textHeightPx, height),
     html: markup`<div class="block panel payment"><div><h2>Règlement</h2>
       ${bankDetails.length > 0 && markup`<div class="bank">${renderParagraphs(bankDetails)}</div>`}
-      ${listDueParagraphs(document).map((text) => markup`<p><strong>${text}</strong></p>`)}
-      <div class="label">${renderParagraphs(listPaymentMentions(document.snapshot))}</div></div>
-      ${qrCode && markup`<figure>${qrCode}<figcaption class="label">Scannez pour payer</figcaption></figure>`}
+      ${dueParagraphs.map((text) => markup`<p><strong>${text}</strong></p>`)}
+      <div class="label">${renderParagraphs(mentions)}</div></div>
+      ${qrCode && markup`<figure>${qrCode}<figcaption class="label">${caption}</figcaption></figure>`}
       </div>`,
   };
 }
@@ -80,11 +85,11 @@ export function buildTextBlock(paragraphs, { heading, className }) {
   });
 }
 
-/** The box is left blank for a pen unless the quote's `decision` has a signature. */
-export function buildSignatureBlock(decision) {
-  const signature = decision?.signature;
+/** The box is left blank for a pen unless the quote has a `quoteSignature` row. */
+export function buildSignatureBlock(quoteSignature) {
+  const { signerName, date, signature } = quoteSignature ?? {};
   const caption = signature
-    ? `Signé par ${decision.signerName} le ${formatNumericDate(decision.date)}`
+    ? `Signé par ${signerName} le ${formatNumericDate(date)}`
     : "Nom, date et signature du client";
   const captionHeightPx = estimateHeightPx([caption], COLUMN_TEXT_WIDTH_PX);
   return {

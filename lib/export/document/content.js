@@ -113,6 +113,13 @@ export function listDueParagraphs(document) {
   ].filter(Boolean);
 }
 
+/** Returns null while the invoice's `balance`, `{ amountCents, date }`, equals its total. */
+export function describeBalance({ totalInclTaxCents }, balance) {
+  if (!balance || balance.amountCents === totalInclTaxCents) return null;
+  const amount = formatAmount(Math.max(0, balance.amountCents));
+  return `Reste à payer au ${formatNumericDate(balance.date)} : ${amount}`;
+}
+
 export function listPaymentMentions({ mentions }) {
   return [mentions.earlyPayment, mentions.latePenalty, mentions.recoveryIndemnity].filter(Boolean);
 }

@@ -25,8 +25,8 @@ function renderBlocks(blocks, renderTable) {
   });
 }
 
-/** Returns the paginated HTML of a document that has a `snapshot`. `decision` is a quote's. */
-export function buildDocumentHtml(document, { logoDataUri, decision } = {}) {
+/** Returns the paginated HTML of a document that has a `snapshot`. */
+export function buildDocumentHtml(document, { logoDataUri, quoteSignature, balance } = {}) {
   const title = KIND_LABELS[getDocumentKind(document)];
   const number = document.number ?? "Brouillon, sans valeur légale";
   const { rowBlocks, renderTable } = buildLineTable(document);
@@ -35,8 +35,8 @@ export function buildDocumentHtml(document, { logoDataUri, decision } = {}) {
     ...rowBlocks,
     buildTotalsBlock(document),
     buildTextBlock([document.notes], { heading: "Notes", className: "block" }),
-    buildPaymentBlock(document),
-    document.type === "quote" && buildSignatureBlock(decision),
+    buildPaymentBlock(document, balance),
+    document.type === "quote" && buildSignatureBlock(quoteSignature),
     buildTextBlock(listFooterParagraphs(document.snapshot), { className: "legal" }),
   ];
   const pages = paginateBlocks(blocks.filter(Boolean), PAGE_CAPACITY_PX);

@@ -17,16 +17,16 @@ function formatBeneficiary(legalName) {
     .replace(/[\ud800-\udbff]$/, "");
 }
 
-/** Returns the SVG of the SEPA transfer that pays `document`, or null if there can be none. */
-export function renderTransferQrCode(document) {
+/** Returns the SVG of a SEPA transfer of `amountCents` for `document`, or null if none applies. */
+export function renderTransferQrCode(document, amountCents) {
   const { legalName, iban, bic } = document.snapshot.seller;
-  const isDue = isPayable(document) && document.totalInclTaxCents > 0;
+  const isDue = isPayable(document) && amountCents > 0;
   if (!isDue || !iban || !isSEPACountry(iban.slice(0, 2))) return null;
   const payload = buildTransferPayload({
     name: formatBeneficiary(legalName),
     iban,
     ...(bic && { bic }),
-    amount: document.totalInclTaxCents / 100,
+    amount: amountCents / 100,
     unstructuredReference: document.number,
   });
   const { data, size } = encode(payload, QR_OPTIONS);

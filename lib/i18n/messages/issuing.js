@@ -35,8 +35,8 @@ export const fr = {
     submit: "Signer et accepter",
     done: "Devis signé et accepté.",
     signedBy: "Signé par {{signerName}} le {{date, date}}",
-    eraseTitle: "Ce devis est signé",
-    eraseMessage: "Le marquer refusé efface définitivement la signature du client.",
+    rejectTitle: "Ce devis est signé",
+    rejectMessage: "Il ne sera plus à facturer. La signature du client est conservée.",
   },
   errors: {
     signatureRequired: "Signez dans le cadre.",
@@ -121,8 +121,8 @@ export const en = {
     submit: "Sign and accept",
     done: "Quote signed and accepted.",
     signedBy: "Signed by {{signerName}} on {{date, date}}",
-    eraseTitle: "This quote is signed",
-    eraseMessage: "Marking it rejected erases the client’s signature for good.",
+    rejectTitle: "This quote is signed",
+    rejectMessage: "It will no longer be listed to invoice. The client’s signature is kept.",
   },
   errors: {
     signatureRequired: "Sign in the box.",

@@ -81,13 +81,18 @@ function buildFullDocument({ layout, createText, ...fields }) {
 
 /** Returns a description of each page that is too tall and of each element that is too wide. */
 async function findOverflows(options) {
-  const decision = {
+  const balance = { amountCents: 1, date: "2027-01-08" };
+  const quoteSignature = {
     signerName: options.createText(200),
     signature: DEMO_SIGNATURE,
     date: "2027-01-08",
   };
   await browserPage.setContent(
-    buildDocumentHtml(buildFullDocument(options), { logoDataUri: LOGO_DATA_URI, decision }),
+    buildDocumentHtml(buildFullDocument(options), {
+      logoDataUri: LOGO_DATA_URI,
+      quoteSignature,
+      balance,
+    }),
   );
   return browserPage.$$eval(
     ".page, .page div, .page td, .page th, .page p",

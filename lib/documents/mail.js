@@ -5,7 +5,7 @@ import { sortDescending } from "../collections.js";
 import { runTransaction } from "../store/transaction.js";
 import { buildCoverMessage, buildReminderMessage } from "./mailText.js";
 import { renderDocumentPdf } from "./pdf.js";
-import { selectDocumentSummary } from "./summaries.js";
+import { isPayable, selectDocumentSummary } from "./summaries.js";
 
 // An outcome is "sent", "cancelled", or "unknown" when the platform does not report it.
 
@@ -25,9 +25,11 @@ function readSummary({ store, services }, documentId) {
   return { ...selectDocumentSummary(state, documentId, today), today };
 }
 
-async function sendMessage(context, document, { subject, body, isBodyRequired }) {
+async function sendMessage(context, summary, { subject, body, isBodyRequired }) {
+  const { document, balanceCents, today } = summary;
   const { fileSystem, mailComposer, sharing } = context.services;
-  const { fileName, content, type } = await renderDocumentPdf(context, document.id);
+  const balance = isPayable(document) ? { amountCents: balanceCents, date: today } : null;
+  const { fileName, content, type } = await renderDocumentPdf(context, document.id, { balance });
   const uri = await fileSystem.writeExportFile(fileName, content);
   if (await mailComposer.isAvailable()) {
     const recipients = [selectRecipient(context.store.getState(), document)].filter(Boolean);
@@ -42,7 +44,7 @@ async function sendMessage(context, document, { subject, body, isBodyRequired })
 /** Opens a message with the PDF of the issued document `documentId`. Resolves to the outcome. */
 export function sendDocumentByEmail(context, documentId) {
   const summary = readSummary(context, documentId);
-  return sendMessage(context, summary.document, buildCoverMessage(summary));
+  return sendMessage(context, summary, buildCoverMessage(summary));
 }
 
 /**
@@ -50,12 +52,13 @@ export function sendDocumentByEmail(context, documentId) {
  * the outcome is unknown. Resolves to the recorded row, or to null.
  */
 export async function sendPaymentReminder(context, invoiceId, confirmSent) {
-  const { document: invoice, balanceCents, today } = readSummary(context, invoiceId);
+  const summary = readSummary(context, invoiceId);
+  const { document: invoice, balanceCents, today } = summary;
   assertRule(balanceCents > 0, "nothingToRemind");
   const daysLate = Math.max(0, countDaysBetween(invoice.dueDate, today));
   const previousDate = selectPaymentReminders(context.store.getState(), invoiceId)[0]?.date;
   const message = buildReminderMessage(invoice, { balanceCents, daysLate, previousDate });
-  const outcome = await sendMessage(context, invoice, { ...message, isBodyRequired: true });
+  const outcome = await sendMessage(context, summary, { ...message, isBodyRequired: true });
   const isSent = outcome === "unknown" ? await confirmSent() : outcome === "sent";
   if (!isSent) return null;
   return runTransaction(context, (transaction) =>

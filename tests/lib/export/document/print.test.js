@@ -5,8 +5,9 @@ import memoizeOne from "memoize-one";
 
 import { createChromiumPrinter, launchChromium } from "../../../../dev/chromium.js";
 import { DEMO_SIGNATURE } from "../../../../dev/demo/signature.js";
+import { sendDocumentByEmail, sendPaymentReminder } from "../../../../lib/documents/mail.js";
 import { renderDocumentPdf } from "../../../../lib/documents/pdf.js";
-import { decideQuote } from "../../../../lib/documents/quotes.js";
+import { signQuote } from "../../../../lib/documents/quotes.js";
 import { saveTemplate } from "../../../../lib/templates/commands.js";
 import { LINE_LAYOUTS } from "../../../../lib/templates/schemas.js";
 import { createTestAccount, VAT_BUSINESS } from "../../../support/accounts.js";
@@ -18,6 +19,7 @@ import {
   createSentInvoice,
   createSentQuote,
   LONG_INVOICE_LINES,
+  payInvoice,
 } from "../../../support/billing.js";
 import { extractPageTexts, readPdfInfo, readQrPayload } from "../../../support/pdf.js";
 
@@ -97,12 +99,12 @@ test("prints markup characters and ligatures unchanged in every field", async ()
       contactId: contact.id,
       lines: [buildLine(100, createFields("description"))],
     });
-    return decideQuote(context, {
+    await signQuote(context, {
       quoteId: quote.id,
-      outcome: "accepted",
       signerName: createText(),
       signature: DEMO_SIGNATURE,
     });
+    return quote;
   }
 
   const pageTexts = extractPageTexts(
@@ -135,6 +137,28 @@ test("the QR code is a SEPA transfer of the total, with the number as reference"
     payload,
     "BCD\n002\n1\nSCT\nAGRIFRPP\nCamille Martin\nFR7630006000011234567890189\nEUR1015.00\n\n\nF-2027-0002\n",
   );
+});
+
+/** Returns the PDF that `sendMessage` attaches for a 1,450.00 invoice of which `paidCents` is paid. */
+async function printAttachment(sendMessage, paidCents) {
+  const printer = createChromiumPrinter(browser);
+  const context = await createTestAccount({ printer, business: BANK_DETAILS });
+  const invoice = await createSentInvoice(context);
+  await payInvoice(context, invoice, paidCents);
+  await sendMessage(context, invoice.id);
+  const { fileSystem, mailComposer } = context.services;
+  return fileSystem.contentsByUri.get(mailComposer.composedMails[0].attachments[0]);
+}
+
+test("a reminder's PDF asks for the balance, in print and in its QR code", async () => {
+  const pdfBytes = await printAttachment(sendPaymentReminder, 50000);
+
+  assert.match(extractPageTexts(pdfBytes)[0], /Reste à payer au 08\/01\/2027 : 950,00 €/);
+  assert.equal(readQrPayload(pdfBytes).split("\n")[7], "EUR950.00");
+});
+
+test("a paid invoice is e-mailed without a QR code", async () => {
+  assert.equal(readQrPayload(await printAttachment(sendDocumentByEmail, 145000)), null);
 });
 
 test("the QR code holds without a BIC, with a long accented name and the largest total", async () => {

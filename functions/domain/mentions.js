@@ -1,5 +1,5 @@
 import { getDocumentKind } from "./documentKind.js";
-import { isProfessional } from "./parties.js";
+import { isFrenchPublicBody, isProfessional } from "./parties.js";
 import { isVatCharged } from "./vatTreatment.js";
 
 // Newest first. A document takes the first entry that is valid on its issue date.
@@ -15,6 +15,8 @@ const WORDING_VERSIONS = [
     vatOnDebits: "Option pour le paiement de la taxe d'après les débits",
     earlyPayment: "Escompte pour paiement anticipé : néant",
     latePenalty: "Pénalités de retard : taux de refinancement de la BCE majoré de 10 points",
+    publicLatePenalty:
+      "Intérêts moratoires : taux de refinancement de la BCE majoré de 8 points (article R2192-31 du code de la commande publique)",
     recoveryIndemnity:
       "Indemnité forfaitaire pour frais de recouvrement en cas de retard de paiement : 40 €",
   },
@@ -59,13 +61,14 @@ export function buildMentions(document, { business, contact, creditedInvoice, is
   const wording = findWording(issueDate);
   const isPayable = !["quote", "creditNote"].includes(getDocumentKind(document));
   const hasPenalties = isPayable && isProfessional(contact);
+  const latePenalty = isFrenchPublicBody(contact) ? wording.publicLatePenalty : wording.latePenalty;
   return {
     vat: creditedInvoice?.snapshot.mentions.vat ?? [
       ...listVatMentions(wording, document, business),
       ...listDeductionMentions(document),
     ],
     earlyPayment: isPayable ? wording.earlyPayment : null,
-    latePenalty: hasPenalties ? wording.latePenalty : null,
+    latePenalty: hasPenalties ? latePenalty : null,
     recoveryIndemnity: hasPenalties ? wording.recoveryIndemnity : null,
   };
 }

@@ -168,6 +168,20 @@ for (const [name, business, client, fields, expectedTexts] of [
     ["SIRET 35600000049837", "Code service : URBA", "N° d’engagement : EJ-42"],
   ],
   [
+    "a French public body's late-payment interest",
+    {},
+    { category: "publicBody", companyId: "35600000049837" },
+    {},
+    ["Intérêts moratoires : taux de refinancement de la BCE majoré de 8 points", "40 €"],
+  ],
+  [
+    "a foreign public body's late-payment penalty",
+    {},
+    { ...SWISS, category: "publicBody" },
+    {},
+    ["majoré de 10 points"],
+  ],
+  [
     "the dates",
     {},
     {},

@@ -1,12 +1,14 @@
 import { isIssued } from "../../functions/domain/documentKind.js";
 import { selectBusiness } from "../business/selectors.js";
 import { buildEmptyDraft, saveDraft } from "./drafts.js";
+import { selectProposedVatTreatment } from "./proposedVatTreatment.js";
 
 /** Tracks the version of a draft that one editor shows. `defaults` apply if it is not stored yet. */
 export function createDraftSession(context, documentId, defaults) {
   const state = context.store.getState();
   const initialDraft = state.documents.get(documentId) ?? {
     ...buildEmptyDraft(selectBusiness(state)),
+    chosenVatTreatment: selectProposedVatTreatment(state, defaults.contactId),
     ...defaults,
     id: documentId,
   };

@@ -11,6 +11,7 @@ import {
 import {
   buildLine,
   createAcceptedQuote,
+  createClient,
   createDraft,
   createSentQuote,
 } from "../support/billing.js";
@@ -145,6 +146,23 @@ test("changes the VAT treatment when a sale abroad is one of goods", async () =>
   await tapControl("Goods");
 
   await expectText("No VAT (goods exported outside the EU)");
+});
+
+test("gives a trainer's new quote the VAT treatment of its client's last document", async () => {
+  const context = await createTestAccount({
+    business: { ...VAT_BUSINESS, trainingNumber: "84691234569" },
+  });
+  const school = await createClient(context, { name: "École des Cimes" });
+  await createSentQuote(context, { contactId: school.id, chosenVatTreatment: "exemptTraining" });
+  context.services.clock.setNow("2027-01-09T09:00:00Z");
+  await createSentQuote(context);
+  await launchApp(context);
+  await tapControl("New quote");
+
+  await tapControl("École des Cimes");
+  await fillFields({ "Description, line 1": "Formation QGIS", "Price (€), line 1": "800" });
+
+  await expectLabel("Total, €800.00");
 });
 
 test("opens the business details from an invoice that has no IBAN", async () => {

@@ -39,6 +39,7 @@ const termsSchema = object({
 
 export const depositSchema = object({
   depositPct: termsSchema.fields.depositPct.required(REQUIRED),
+  purchaseOrder: termsSchema.fields.purchaseOrder,
 });
 
 /** Returns the stored `fields` for `values`, and the `errors` of the invalid ones by name. */

@@ -12,6 +12,7 @@ import Disclosure from "../../ui/Disclosure.jsx";
 import Section from "../../ui/Section.jsx";
 import SelectField from "../../ui/SelectField.jsx";
 import TextField from "../../ui/TextField.jsx";
+import PurchaseOrderField from "../PurchaseOrderField.jsx";
 
 const OPERATION_TYPES = ["services", "goods", "both"];
 const COLLAPSED_FIELDS = ["serviceEndDate", "purchaseOrder", "deliveryAddress"];
@@ -76,13 +77,7 @@ export default function TermsFields({ form, kind, vatTreatment, today }) {
             placeholder={t("common.optional")}
             {...getField("serviceEndDate")}
           />
-          <TextField
-            type="code"
-            {...form.getField("purchaseOrder")}
-            label={t(
-              isPublicBody ? "documents.fields.commitmentNumber" : "documents.fields.purchaseOrder",
-            )}
-          />
+          <PurchaseOrderField client={form.contact} {...form.getField("purchaseOrder")} />
           <ChoiceField
             options={buildOptions("documents.operationTypes", OPERATION_TYPES)}
             {...getField("operationType")}

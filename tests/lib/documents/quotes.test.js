@@ -114,6 +114,14 @@ test("refuses the final invoice while a deposit is a draft", async () => {
   await assert.rejects(issueFinalInvoice(context, quote), { code: "depositStillDraft" });
 });
 
+test("the final invoice takes the order number entered with the deposit", async () => {
+  const context = await createTestAccount();
+  const { id: quoteId } = await createAcceptedQuote(context);
+  await createDepositDraft(context, { quoteId, depositPct: 30, purchaseOrder: "EJ-42" });
+
+  assert.equal((await convertQuote(context, quoteId)).purchaseOrder, "EJ-42");
+});
+
 test("refuses a second conversion", async () => {
   const { context, quote } = await createAccountWithQuote();
   await convertQuote(context, quote.id);

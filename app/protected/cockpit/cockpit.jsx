@@ -2,6 +2,7 @@ import UpcomingAppointments from "../../../components/agenda/UpcomingAppointment
 import CockpitFigures from "../../../components/cockpit/CockpitFigures.jsx";
 import CockpitHeader from "../../../components/cockpit/CockpitHeader.jsx";
 import FirstSteps from "../../../components/cockpit/FirstSteps.jsx";
+import OverpaidInvoices from "../../../components/cockpit/OverpaidInvoices.jsx";
 import QuotesToInvoice from "../../../components/cockpit/QuotesToInvoice.jsx";
 import ToolTiles from "../../../components/cockpit/ToolTiles.jsx";
 import UnpaidInvoices from "../../../components/cockpit/UnpaidInvoices.jsx";
@@ -29,6 +30,7 @@ export default function CockpitScreen({ navigation }) {
         <CockpitFigures today={today} />
         <FirstSteps />
         <ToolTiles />
+        <OverpaidInvoices today={today} />
         <UnpaidInvoices today={today} />
         <QuotesToInvoice today={today} />
         <DueFollowUps today={today} />

@@ -9,6 +9,7 @@ export const fr = {
   quoteCount_one: "{{count}} devis",
   quoteCount_other: "{{count}} devis",
   unpaidInvoices: "Factures à encaisser",
+  overpaidInvoices: "Trop-perçus",
   quotesToInvoice: "Devis à facturer",
   tiles: {
     Missions: "Missions",
@@ -36,6 +37,7 @@ export const en = {
   quoteCount_one: "{{count}} quote",
   quoteCount_other: "{{count}} quotes",
   unpaidInvoices: "Unpaid invoices",
+  overpaidInvoices: "Overpaid invoices",
   quotesToInvoice: "Quotes to invoice",
   tiles: {
     Missions: "Missions",

@@ -62,6 +62,17 @@ function reportFailure(label, error) {
   process.exitCode = 1;
 }
 
+async function assertRoutesHaveScenes(browser, baseURL, scenes) {
+  const page = await browser.newPage();
+  await page.goto(baseURL);
+  const routeNames = await page.evaluate(() => globalThis.stackRouteNames);
+  await page.close();
+  const coveredNames = new Set(scenes.map(({ name }) => name.split("-")[0]));
+  const missingNames = routeNames.filter((name) => !coveredNames.has(name));
+  if (missingNames.length > 0)
+    throw new Error(`Routes without a scene: ${missingNames.join(", ")}`);
+}
+
 async function captureLanguage(browser, baseURL, scenes, language) {
   const [width, height] = options.size.split("x").map(Number);
   for (const [account, accountScenes] of groupItems(scenes, (scene) => scene.account)) {
@@ -72,6 +83,10 @@ async function captureLanguage(browser, baseURL, scenes, language) {
       viewport: { width, height },
     });
     page.on("pageerror", (error) => reportFailure("Uncaught error", error));
+    page.on("console", (message) => {
+      if (message.text().startsWith("Missing message"))
+        reportFailure(language, new Error(message.text()));
+    });
     const driver = createDriver(page, language);
     await page.goto("/");
     if (LOGINS_BY_ACCOUNT[account]) await signIn(driver, LOGINS_BY_ACCOUNT[account]);
@@ -92,6 +107,7 @@ await once(server, "listening");
 const browser = await launchChromium();
 try {
   const baseURL = `http://127.0.0.1:${server.address().port}`;
+  if (!options.only) await assertRoutesHaveScenes(browser, baseURL, scenes);
   const languages = options.language ? [options.language] : LANGUAGES;
   await Promise.all(
     languages.map((language) => captureLanguage(browser, baseURL, scenes, language)),

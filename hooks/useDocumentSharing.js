@@ -4,12 +4,14 @@ import { requiresChorusPro } from "../lib/documents/summaries.js";
 import { useAccount } from "../providers/AccountProvider.jsx";
 import { useFeedback } from "../providers/FeedbackProvider.jsx";
 import { useI18n } from "./useI18n.js";
+import { usePaymentTransfer } from "./usePaymentTransfer.js";
 
 /** Returns the actions that send the PDF of `documentId` out of the app. */
 export function useDocumentSharing(documentId) {
   const { t } = useI18n();
   const context = useAccount();
   const { confirm, showMessage } = useFeedback();
+  const offerTransfer = usePaymentTransfer();
 
   async function confirmChorusPro() {
     const document = context.store.getState().documents.get(documentId);
@@ -46,6 +48,7 @@ export function useDocumentSharing(documentId) {
       if (await confirmChorusPro()) await sendDocumentByEmail(context, documentId);
     },
     async sendReminder() {
+      await offerTransfer(documentId);
       const reminder = await sendPaymentReminder(context, documentId, confirmReminderSent);
       if (reminder) showMessage(t("mail.reminderRecorded"));
     },

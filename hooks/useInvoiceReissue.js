@@ -25,7 +25,7 @@ export function useInvoiceReissue({ document: invoice, paidCents }, issueDraft) 
     const totalCents = selectCreditCents(state, getCreditableInvoice(state, invoice.id));
     const paragraphs = [
       t("corrections.cancel.message", { totalCents }),
-      paidCents > 0 && t("corrections.cancel.paymentsStay", { paidCents }),
+      paidCents > 0 && t("payments.transfer.draftNotice", { amountCents: paidCents }),
     ];
     return confirm({
       title: t("corrections.cancel.title", { number: invoice.number }),

@@ -8,6 +8,7 @@ import { issueDocument } from "../lib/documents/issue.js";
 import { useAccount } from "../providers/AccountProvider.jsx";
 import { useFeedback } from "../providers/FeedbackProvider.jsx";
 import { useI18n } from "./useI18n.js";
+import { usePaymentTransfer } from "./usePaymentTransfer.js";
 
 /**
  * Runs the steps of issuing a draft. `issueDraft` resolves to the issued document, or to null if the
@@ -17,6 +18,7 @@ export function useIssuing() {
   const { t } = useI18n();
   const context = useAccount();
   const { confirm, showMessage } = useFeedback();
+  const offerTransfer = usePaymentTransfer();
   const [detailsRequest, setDetailsRequest] = useState(null);
   const [isIssuing, setIsIssuing] = useState(false);
 
@@ -53,13 +55,10 @@ export function useIssuing() {
       isConfirmed && draft.totalInclTaxCents === savedDraft.totalInclTaxCents;
     if (!isTotalConfirmed && !(await confirmIssue(draft))) return null;
     setIsIssuing(true);
-    try {
-      const document = await issueDocument(context, draft);
-      showMessage(t("issuing.done", { number: document.number }));
-      return document;
-    } finally {
-      setIsIssuing(false);
-    }
+    const document = await issueDocument(context, draft).finally(() => setIsIssuing(false));
+    showMessage(t("issuing.done", { number: document.number }));
+    await offerTransfer(document.id);
+    return document;
   }
 
   return { issueDraft, isIssuing, detailsRequest };

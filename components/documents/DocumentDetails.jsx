@@ -10,6 +10,7 @@ import FacturXSection from "../facturx/FacturXSection.jsx";
 import QuoteMissionSection from "../missions/QuoteMissionSection.jsx";
 import InvoicePayments from "../payments/InvoicePayments.jsx";
 import OverpaymentNotice from "../payments/OverpaymentNotice.jsx";
+import TransferNotice from "../payments/TransferNotice.jsx";
 import IconButton from "../ui/IconButton.jsx";
 import ScrollBody from "../ui/ScrollBody.jsx";
 import Section from "../ui/Section.jsx";
@@ -65,6 +66,7 @@ export default function DocumentDetails({ documentId, isIssuing, onIssue, onReco
       />
       <ScrollBody footer={footer} maxWidth={MAX_FORM_WIDTH}>
         <SummaryCard summary={summary} />
+        <TransferNotice invoiceId={document.creditedInvoiceId ?? documentId} />
         <OverpaymentNotice summary={creditedSummary ?? summary} />
         <SignatureCard quoteId={documentId} />
         {isIssued(document) && <SendActions summary={summary} />}

@@ -14,6 +14,7 @@ import Button from "../ui/Button.jsx";
 import Sheet from "../ui/Sheet.jsx";
 import Text from "../ui/Text.jsx";
 import PaymentFields from "./PaymentFields.jsx";
+import TransferNotice from "./TransferNotice.jsx";
 
 /** Records money received for an invoice or, with `isRefund`, returned to its client. */
 export default function PaymentSheet({ invoiceId, isRefund, onClose }) {
@@ -56,6 +57,7 @@ export default function PaymentSheet({ invoiceId, isRefund, onClose }) {
       footer={<Button label={t(`${keyPrefix}.save`)} onPress={form.submit} />}
     >
       <Text color="muted">{`${summary.document.number} · ${summary.clientName}`}</Text>
+      {!isRefund && <TransferNotice invoiceId={invoiceId} onAnswer={onClose} />}
       <PaymentFields
         form={form}
         today={today}

@@ -1,14 +1,23 @@
 import { findLiveFinalInvoice } from "../../functions/domain/deposits.js";
 import { getDocumentKind, isIssued } from "../../functions/domain/documentKind.js";
 import { assertRule } from "../../functions/domain/errors.js";
-import { isCancelled } from "../../functions/domain/status.js";
 import { runTransaction } from "../store/transaction.js";
+import { selectIsBilledTimeStale } from "../timeEntries/billedEntries.js";
 import { copyContent, copyOrderDetails, writeDraft } from "./drafts.js";
 import { getNextFinalInvoiceId } from "./quotes.js";
+import { selectIsCancelled, selectIsQuoteAccepted } from "./summaries.js";
+
+const REPLACEMENT_SUFFIX = "-r";
 
 /** Both phones derive the same id, so a document has one replacement. */
 export function getReplacementId(documentId) {
-  return `${documentId}-r`;
+  return `${documentId}${REPLACEMENT_SUFFIX}`;
+}
+
+/** Returns the id of the document that `documentId` replaces, or null. */
+export function getReplacedId(documentId) {
+  if (!documentId.endsWith(REPLACEMENT_SUFFIX)) return null;
+  return documentId.slice(0, -REPLACEMENT_SUFFIX.length);
 }
 
 function copyForReplacement(document) {
@@ -19,10 +28,10 @@ function copyForReplacement(document) {
 /** Returns the revision of `quoteId`, created as a draft if there is none. */
 export function reviseQuote(context, quoteId) {
   return runTransaction(context, (transaction) => {
-    const { documents, quoteDecisions } = transaction.state;
+    const { documents } = transaction.state;
     const quote = documents.get(quoteId);
     assertRule(quote?.type === "quote" && isIssued(quote), "quoteNotIssued");
-    assertRule(quoteDecisions.get(quoteId)?.outcome !== "accepted", "revisedQuoteAccepted");
+    assertRule(!selectIsQuoteAccepted(transaction.state, quoteId), "revisedQuoteAccepted");
     const id = getReplacementId(quoteId);
     return (
       documents.get(id) ??
@@ -32,8 +41,9 @@ export function reviseQuote(context, quoteId) {
 }
 
 /** Returns the id that a new copy of the cancelled `invoice` takes, or null if it cannot have one. */
-export function selectReissueId({ documents }, invoice) {
-  if (!isCancelled(invoice, documents.findRows("creditedInvoiceId", invoice.id))) return null;
+export function selectReissueId(state, invoice) {
+  if (!selectIsCancelled(state, invoice) || selectIsBilledTimeStale(state, invoice)) return null;
+  const { documents } = state;
   const { sourceQuoteId } = invoice;
   const quoteInvoices = sourceQuoteId ? documents.findRows("sourceQuoteId", sourceQuoteId) : [];
   if (getDocumentKind(invoice) === "finalInvoice") {

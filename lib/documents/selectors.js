@@ -4,7 +4,7 @@ import { groupItems, sortAscending, sortDescending } from "../collections.js";
 import { getContactSearchText } from "../contacts/selectors.js";
 import { createMatcher } from "../search.js";
 import { createSelector } from "../store/createSelector.js";
-import { getReplacementId } from "./replacements.js";
+import { getReplacedId, getReplacementId } from "./replacements.js";
 import { selectBalanceCents, selectDocumentStatus, STATUS_TABLES } from "./summaries.js";
 
 const UNPAID_STATUSES = ["overdue", "partially_paid", "sent"];
@@ -105,7 +105,7 @@ export function selectRelatedDocuments({ documents }, document) {
   const related = new Set([
     documents.get(quoteId),
     documents.get(document.creditedInvoiceId),
-    documents.get(document.revisedQuoteId),
+    documents.get(getReplacedId(document.id)),
     documents.get(getReplacementId(document.id)),
     ...documents.findRows("sourceQuoteId", quoteId),
     ...documents.findRows("creditedInvoiceId", document.id),

@@ -92,6 +92,37 @@ test("cancels a final invoice and opens a draft with the same deduction", async 
   await expectText("Cancelled");
 });
 
+/** Stops on the offer to move the 500.00 paid on the cancelled 1,450.00 invoice. */
+async function reissuePartlyPaidInvoice() {
+  const context = await createTestAccount();
+  const invoice = await createSentInvoice(context);
+  await payInvoice(context, invoice, 50000);
+  await launchApp(context);
+  await openInvoice(invoice);
+  await tapControl("Cancel and reissue");
+  await tapControl("Issue credit note");
+  await tapControl("Mark sent");
+  await tapControl("Number and issue");
+}
+
+test("moves a cancelled invoice's payment when its replacement is issued", async () => {
+  await reissuePartlyPaidInvoice();
+
+  await tapControl("Move to the invoice");
+
+  await expectLabel("Balance due, €950.00");
+});
+
+test("keeps offering to move a payment that the user postponed", async () => {
+  await reissuePartlyPaidInvoice();
+  await tapControl("Not now");
+
+  await tapControl("Move the payment");
+  await tapControl("Move to the invoice");
+
+  await expectLabel("Balance due, €950.00");
+});
+
 test("says that cancelling needs a connection", async () => {
   const context = await openExampleInvoice();
   context.services.network.setOnline(false);

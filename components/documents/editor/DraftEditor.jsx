@@ -9,6 +9,7 @@ import { useStore } from "../../../hooks/useStore.js";
 import { useToday } from "../../../hooks/useToday.js";
 import { selectCurrentVatTreatment } from "../../../lib/documents/drafts.js";
 import { useFeedback } from "../../../providers/FeedbackProvider.jsx";
+import TransferNotice from "../../payments/TransferNotice.jsx";
 import Banner from "../../ui/Banner.jsx";
 import Button from "../../ui/Button.jsx";
 import Columns from "../../ui/Columns.jsx";
@@ -96,6 +97,7 @@ export default function DraftEditor({
           </Columns>
         }
       >
+        <TransferNotice invoiceId={documentId} />
         <ClientCard
           field={terms.getField("contactId")}
           isFixed={!["quote", "invoice"].includes(kind) || Boolean(initialDraft.revisedQuoteId)}

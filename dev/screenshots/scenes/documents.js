@@ -109,6 +109,14 @@ export const scenes = [
       await driver.fillField(driver.t("payments.amount"), "250");
     },
   },
+  {
+    name: "Document-reissue",
+    account: "filled",
+    async open(driver) {
+      await openDocument(driver, "invoice", "paid");
+      await driver.tapControl(new RegExp(driver.t("corrections.cancel.action")));
+    },
+  },
   { name: "Document-overpaid", account: "filled", open: openCreditNote },
   {
     name: "Document-refund",

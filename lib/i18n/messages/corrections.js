@@ -25,8 +25,6 @@ export const fr = {
     title: "Annuler la facture {{number}} ?",
     message:
       "Un avoir de {{totalCents, amount}} est émis, ce qui est définitif. Une copie de la facture s’ouvre ensuite en brouillon.",
-    paymentsStay:
-      "Les {{paidCents, amount}} reçus restent sur la facture annulée : remboursez-les, ou contre-passez le paiement et saisissez-le sur la nouvelle facture, à la même date.",
     keep: "Garder la facture",
   },
   errors: {
@@ -72,8 +70,6 @@ export const en = {
     title: "Cancel invoice {{number}}?",
     message:
       "A credit note for {{totalCents, amount}} is issued, which cannot be undone. A copy of the invoice then opens as a draft.",
-    paymentsStay:
-      "The {{paidCents, amount}} received stays on the cancelled invoice: refund it, or reverse the payment and record it on the new invoice with the same date.",
     keep: "Keep the invoice",
   },
   errors: {

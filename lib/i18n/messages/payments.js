@@ -29,6 +29,21 @@ export const fr = {
     reverse: "Contre-passer",
     choose: "Quel paiement contre-passer ?",
   },
+  transfer: {
+    draftNotice:
+      "Les {{amountCents, amount}} déjà reçus pourront être reportés sur la nouvelle facture dès son émission.",
+    notice:
+      "Les {{amountCents, amount}} reçus sur la facture annulée ne sont pas encore déduits de {{number}}.",
+    action: "Reporter le paiement",
+    title: "Reporter les {{amountCents, amount}} déjà reçus ?",
+    message:
+      "Ils passent de la facture annulée à la facture {{number}} et gardent leur date : vos encaissements ne changent pas.",
+    closedMonth:
+      "Leur part de TVA change, donc le chiffre d’affaires d’un mois clos aussi. Si vous l’avez déjà déclaré à l’Urssaf, il faudra corriger la déclaration.",
+    confirm: "Reporter sur la facture",
+    later: "Pas maintenant",
+    done: "{{amountCents, amount}} reportés sur {{number}}.",
+  },
   closedMonth: {
     title: "Ce mois est clos",
     message:
@@ -39,6 +54,7 @@ export const fr = {
     paymentExceedsBalance: "Le montant dépasse les {{balanceCents, amount}} restants.",
     refundExceedsOverpayment:
       "Le remboursement dépasse le trop-perçu de {{overpaidCents, amount}}.",
+    nothingToTransfer: "Il n’y a plus de paiement à reporter sur cette facture.",
     amountNotPositive: "Le montant doit être supérieur à zéro.",
     dateInFuture: "La date ne peut pas être dans le futur.",
     invoiceNotIssued: "Cette facture n’est pas encore émise.",
@@ -72,6 +88,21 @@ export const en = {
     reverse: "Reverse a payment",
     choose: "Reverse which payment?",
   },
+  transfer: {
+    draftNotice:
+      "The {{amountCents, amount}} already received can be moved to the new invoice once it is issued.",
+    notice:
+      "The {{amountCents, amount}} received on the cancelled invoice is not yet deducted from {{number}}.",
+    action: "Move the payment",
+    title: "Move the {{amountCents, amount}} already received?",
+    message:
+      "It moves from the cancelled invoice to invoice {{number}} and keeps its date, so your revenue collected does not change.",
+    closedMonth:
+      "Its VAT share changes, and so does the turnover of a closed month. If you have declared it to URSSAF, the declaration will need amending.",
+    confirm: "Move to the invoice",
+    later: "Not now",
+    done: "{{amountCents, amount}} moved to {{number}}.",
+  },
   closedMonth: {
     title: "This month is closed",
     message:
@@ -81,6 +112,7 @@ export const en = {
   errors: {
     paymentExceedsBalance: "The amount exceeds the {{balanceCents, amount}} remaining.",
     refundExceedsOverpayment: "The refund exceeds the {{overpaidCents, amount}} overpaid.",
+    nothingToTransfer: "No payment is left to move to this invoice.",
     amountNotPositive: "The amount must be above zero.",
     dateInFuture: "The date cannot be in the future.",
     invoiceNotIssued: "This invoice has not been issued yet.",

@@ -4,8 +4,9 @@ import { test } from "node:test";
 import { DEMO_SIGNATURE } from "../../../dev/demo/signature.js";
 import { issueDocument } from "../../../lib/documents/issue.js";
 import { sendPaymentReminder } from "../../../lib/documents/mail.js";
+import { transferPayments } from "../../../lib/documents/paymentTransfer.js";
 import { renderDocumentHtml } from "../../../lib/documents/pdf.js";
-import { decideQuote } from "../../../lib/documents/quotes.js";
+import { signQuote } from "../../../lib/documents/quotes.js";
 import { reissueInvoice, reviseQuote } from "../../../lib/documents/replacements.js";
 import { deleteTemplate, saveTemplate } from "../../../lib/templates/commands.js";
 import {
@@ -20,6 +21,7 @@ import {
   issueFinalInvoice,
   issueFullCreditNote,
   issuePartialCreditNote,
+  payInvoice,
 } from "../../support/billing.js";
 import { createEmulatorBackend } from "../../support/emulatorBackend.js";
 import { createPickedImage } from "../../support/images.js";
@@ -28,19 +30,20 @@ test("the server accepts a revision, a signature, a reminder, credit notes and a
   const context = await createTestAccount({ backend: createEmulatorBackend() });
   const revision = await reviseQuote(context, (await createSentQuote(context)).id);
   const quote = await issueDocument(context, revision);
-  await decideQuote(context, {
+  await signQuote(context, {
     quoteId: quote.id,
-    outcome: "accepted",
     signerName: "Hélène Roussel",
     signature: DEMO_SIGNATURE,
   });
   await issueDeposit(context, quote, 30);
   const invoice = await issueFinalInvoice(context, quote);
+  await payInvoice(context, invoice, 50000);
   await sendPaymentReminder(context, invoice.id);
   await issuePartialCreditNote(context, invoice, [{ vatRate: 0, baseCents: 25000 }]);
   await issueFullCreditNote(context, invoice);
 
-  const { number } = await issueDocument(context, await reissueInvoice(context, invoice.id));
+  const { id, number } = await issueDocument(context, await reissueInvoice(context, invoice.id));
+  await transferPayments(context, id);
 
   assert.match(number, /^F-\d{4}-0005$/);
   assert.deepEqual(listRows(context, "syncOps"), []);

@@ -48,7 +48,12 @@ export function useDocumentCopy() {
     confirmVatTreatment,
     openDocument,
     issueAndOpen,
-    openDuplicate: (document) => openCopy(document, duplicateDocument, t("documents.duplicated")),
+    openDuplicate: (document) =>
+      openCopy(
+        document,
+        duplicateDocument,
+        t(document.timeEntryIds ? "missions.invoiceTime.duplicated" : "documents.duplicated"),
+      ),
     openFinalInvoice: (quote) => openCopy(quote, convertQuote, t("documents.converted")),
     openRevision: (quote) => openCopy(quote, reviseQuote, t("corrections.revised")),
   };

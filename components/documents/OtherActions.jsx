@@ -1,8 +1,10 @@
+import { hasLiveInvoice } from "../../functions/domain/deposits.js";
 import { useDocumentCopy } from "../../hooks/useDocumentCopy.js";
 import { useDocumentSharing } from "../../hooks/useDocumentSharing.js";
 import { useI18n } from "../../hooks/useI18n.js";
 import { useQuoteDecision } from "../../hooks/useQuoteDecision.js";
 import { useStore } from "../../hooks/useStore.js";
+import { isDuplicable } from "../../lib/documents/drafts.js";
 import { selectRows } from "../../lib/store/selectors.js";
 import ListRow from "../ui/ListRow.jsx";
 import RowGroup from "../ui/RowGroup.jsx";
@@ -17,8 +19,8 @@ export default function OtherActions({ summary }) {
   const { openDuplicate, openRevision } = useDocumentCopy();
   const { isUndecided, acceptQuote, rejectQuote } = useQuoteDecision(summary);
   const quoteInvoices = useStore(selectRows, "documents", "sourceQuoteId", document.id);
-  const isRejectable = isUndecided || (status === "accepted" && quoteInvoices.length === 0);
-  if (kind === "creditNote") return null;
+  const isRejectable = isUndecided || (status === "accepted" && !hasLiveInvoice(quoteInvoices));
+  if (!isDuplicable(kind)) return null;
   return (
     <Section title={t("common.actions")}>
       <RowGroup>

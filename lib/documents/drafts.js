@@ -6,6 +6,7 @@ import { calculateDocumentTotals } from "../../functions/domain/totals.js";
 import { applyVatTreatment, resolveVatTreatment } from "../../functions/domain/vatTreatment.js";
 import { selectBusiness } from "../business/selectors.js";
 import { runTransaction } from "../store/transaction.js";
+import { TIME_LINE_ID } from "../timeEntries/billedEntries.js";
 
 /** Returns the fields of an empty draft. A null date or template means the default at issue. */
 export function buildEmptyDraft(business) {
@@ -122,12 +123,19 @@ export function deleteDraft(context, documentId) {
   });
 }
 
+/** The copy of a deposit would be an invoice that no final invoice deducts. */
+export function isDuplicable(kind) {
+  return kind !== "creditNote" && kind !== "depositInvoice";
+}
+
 /** Creates an independent draft with the content of `documentId`, at today's VAT treatment. */
 export function duplicateDocument(context, documentId) {
   return runTransaction(context, (transaction) => {
     const document = transaction.state.documents.get(documentId);
     assertRule(document, "documentNotFound");
     const { type, depositPct } = document;
-    return writeDraft(transaction, { ...copyContent(document), type, depositPct });
+    // Time is billed once, so its line is not copied.
+    const lines = document.lines.filter(({ id }) => id !== TIME_LINE_ID);
+    return writeDraft(transaction, { ...copyContent(document), type, depositPct, lines });
   });
 }

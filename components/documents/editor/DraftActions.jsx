@@ -2,13 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 
 import { useDocumentCopy } from "../../../hooks/useDocumentCopy.js";
 import { useI18n } from "../../../hooks/useI18n.js";
-import { deleteDraft } from "../../../lib/documents/drafts.js";
+import { deleteDraft, isDuplicable } from "../../../lib/documents/drafts.js";
 import { shareDocumentPdf } from "../../../lib/documents/pdf.js";
+import { selectBalanceCents } from "../../../lib/documents/summaries.js";
 import { useAccount } from "../../../providers/AccountProvider.jsx";
 import { useFeedback } from "../../../providers/FeedbackProvider.jsx";
 import ListRow from "../../ui/ListRow.jsx";
 import RowGroup from "../../ui/RowGroup.jsx";
 import Section from "../../ui/Section.jsx";
+import ActionRow from "../ActionRow.jsx";
 
 export default function DraftActions({
   documentId,
@@ -31,7 +33,7 @@ export default function DraftActions({
 
   async function handleRecordPayment() {
     const invoice = await onIssue();
-    if (invoice?.totalInclTaxCents > 0) onRecordPayment();
+    if (invoice && selectBalanceCents(context.store.getState(), invoice) > 0) onRecordPayment();
   }
 
   async function handleDelete() {
@@ -59,13 +61,13 @@ export default function DraftActions({
             onPress={handleRecordPayment}
           />
         )}
-        <ListRow
+        <ActionRow
           icon="share"
           title={t("documents.actions.share")}
           subtitle={t("documents.markedAsDraft")}
           onPress={handleShare}
         />
-        {kind !== "creditNote" && (
+        {isDuplicable(kind) && (
           <ListRow
             icon="copy"
             title={t("common.duplicate")}

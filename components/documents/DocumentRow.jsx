@@ -50,7 +50,7 @@ export default function DocumentRow({ documentId, today, isClientHidden }) {
         <Text variant="metadata" color="muted" numberOfLines={2} style={styles.text}>
           {reference}
         </Text>
-        <StatusBadges summary={summary} />
+        <StatusBadges summary={summary} isKindHidden={isClientHidden} />
       </Row>
       {paymentState !== "" && (
         <Text variant="metadata" color={status === "overdue" ? "danger" : "muted"}>

@@ -14,11 +14,12 @@ export default function MainActions({ summary, isIssuing, onIssue, onRecordPayme
   if (status === "accepted")
     return <AcceptedQuoteActions quote={document} isIssuing={isIssuing} onIssue={onIssue} />;
   if (isIssuing) return <Button isBusy label={t("issuing.inProgress")} />;
+  const hasNextStep = isUndecided || balanceCents > 0;
   return (
     <Columns>
       <Button
-        variant={isUndecided || balanceCents > 0 ? "secondary" : "primary"}
-        icon="share"
+        variant={hasNextStep ? "secondary" : "primary"}
+        icon={hasNextStep ? undefined : "share"}
         label={t("documents.actions.share")}
         onPress={sharePdf}
       />

@@ -16,9 +16,9 @@ const STATUS_TONES = {
 };
 
 /** Shows the status of a document summary, after its kind for deposits and credit notes. */
-export default function StatusBadges({ summary: { document, kind, status } }) {
+export default function StatusBadges({ summary: { document, kind, status }, isKindHidden }) {
   const { t } = useI18n();
-  const hasKindBadge = kind === "depositInvoice" || kind === "creditNote";
+  const hasKindBadge = !isKindHidden && (kind === "depositInvoice" || kind === "creditNote");
   const hasStatusBadge = kind !== "creditNote" || status === "draft";
   return (
     <Row>

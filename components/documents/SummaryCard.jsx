@@ -20,7 +20,7 @@ export default function SummaryCard({ summary }) {
         <Text variant="overline" color="muted">
           {t(`documents.kinds.${kind}`)}
         </Text>
-        <StatusBadges summary={summary} />
+        <StatusBadges summary={summary} isKindHidden />
       </Row>
       <ClientLink contactId={document.contactId} name={clientName} />
       {DATE_FIELDS.filter((field) => document[field]).map((field) => (

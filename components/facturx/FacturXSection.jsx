@@ -10,6 +10,12 @@ import Card from "../ui/Card.jsx";
 import Section from "../ui/Section.jsx";
 import Text from "../ui/Text.jsx";
 
+function getNextStepKey({ issueDate, snapshot: { client } }) {
+  if (!isFrenchParty(client)) return "foreign";
+  const isBeforeStart = client.category === "business" && issueDate < E_INVOICING_START_DATE;
+  return isBeforeStart ? "businessBeforeStart" : client.category;
+}
+
 function PlainPdfSection({ skippedPaths }) {
   const { t } = useI18n();
   const details = skippedPaths
@@ -35,8 +41,7 @@ export default function FacturXSection({ document }) {
   const skippedPaths = listSkippedDetails(document);
   if (skippedPaths.length > 0) return <PlainPdfSection skippedPaths={skippedPaths} />;
 
-  const { client } = document.snapshot;
-  const nextStep = t(`facturx.nextStep.${isFrenchParty(client) ? client.category : "foreign"}`, {
+  const nextStep = t(`facturx.nextStep.${getNextStepKey(document)}`, {
     startMonth: getMonth(E_INVOICING_START_DATE),
   });
   return (

@@ -29,7 +29,7 @@ export default function LogoField({ value, onChange }) {
       )}
       <Button
         variant="outline"
-        icon="image"
+        icon={value ? undefined : "image"}
         label={t(value ? "templates.logo.replace" : "templates.logo.add")}
         onPress={handlePick}
         style={styles.button}

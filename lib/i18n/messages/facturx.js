@@ -4,7 +4,8 @@ export const fr = {
   plainBadge: "PDF simple",
   explanation: "Ce PDF contient aussi les données de la facture, lisibles par un logiciel.",
   nextStep: {
-    business:
+    business: "Déposez-le sur votre plateforme agréée : Alidade ne le transmet pas.",
+    businessBeforeStart:
       "Dès {{startMonth, month}}, déposez-le sur votre plateforme agréée : Alidade ne le transmet pas.",
     publicBody: "Déposez-le sur Chorus Pro : Alidade ne le transmet pas.",
     foreign: "Envoyez-le à votre client comme tout autre PDF.",
@@ -31,7 +32,8 @@ export const en = {
   plainBadge: "Plain PDF",
   explanation: "This PDF also holds the invoice’s data, for software to read.",
   nextStep: {
-    business:
+    business: "Upload it to your approved platform: Alidade does not send it.",
+    businessBeforeStart:
       "From {{startMonth, month}}, upload it to your approved platform: Alidade does not send it.",
     publicBody: "Upload it to Chorus Pro: Alidade does not send it.",
     foreign: "Send it to your client like any other PDF.",

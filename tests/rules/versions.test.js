@@ -46,6 +46,7 @@ for (const table of MUTABLE_TABLES.filter((name) => name !== "business")) {
 for (const [name, table, serverFields] of [
   ["a payment", "payments"],
   ["a ledger entry", "ledgerEntries"],
+  ["a quote signature", "quoteSignatures"],
   ["an issued document", "documents", { status: "sent", number: "F-2027-0001" }],
 ]) {
   test(`${name} is never changed or deleted`, async () => {

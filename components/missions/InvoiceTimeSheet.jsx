@@ -7,6 +7,7 @@ import { useStore } from "../../hooks/useStore.js";
 import {
   invoiceTime,
   selectBillableEntries,
+  selectIsQuoteInvoiced,
   selectUnbilledPeriod,
 } from "../../lib/missions/invoiceTime.js";
 import { buildRateValues, timeInvoiceSchema } from "../../lib/missions/schemas.js";
@@ -31,6 +32,7 @@ export default function InvoiceTimeSheet({ mission, onClose }) {
   const navigation = useNavigation();
   const period = useStore(selectUnbilledPeriod, mission.id);
   const { quoteNumber } = useStore(selectMissionLabels, mission);
+  const quoteStage = useStore(selectIsQuoteInvoiced, mission) ? "invoiced" : "open";
   const form = useForm({
     initialValues: { ...period, ...buildRateValues(mission, i18n) },
     schema: timeInvoiceSchema,
@@ -58,7 +60,7 @@ export default function InvoiceTimeSheet({ mission, onClose }) {
       footer={<Button label={t("missions.invoiceTime.submit")} onPress={form.submit} />}
     >
       {quoteNumber !== "" && (
-        <Banner message={t("missions.invoiceTime.quoteWarning", { quoteNumber })} />
+        <Banner message={t(`missions.invoiceTime.quoteWarnings.${quoteStage}`, { quoteNumber })} />
       )}
       <Columns>
         <DateField label={t("missions.invoiceTime.startDate")} {...form.getField("startDate")} />

@@ -1,6 +1,7 @@
 import { isIssued } from "../../functions/domain/documentKind.js";
 import { prorateCents, sumField } from "../../functions/domain/money.js";
 import { sortDocuments } from "../documents/selectors.js";
+import { selectIsCancelled } from "../documents/summaries.js";
 import { selectUnbilledEntries } from "../timeEntries/billedEntries.js";
 
 /** Returns the invoices of a mission's quote and of its time, with their credit notes. */
@@ -19,6 +20,11 @@ export function selectMissionDocuments(state, mission) {
   return sortDocuments([...selectMissionInvoices(state, mission), quote].filter(Boolean));
 }
 
+/** Tells whether `invoice` bills work done, unlike a deposit, a credit note or a cancelled invoice. */
+function isWorkInvoice(state, invoice) {
+  return !invoice.isDeposit && !invoice.creditedInvoiceId && !selectIsCancelled(state, invoice);
+}
+
 /**
  * Returns a mission's time and its amounts excluding VAT. The effective day rate divides the amount
  * invoiced by the days spent, or the amount quoted while nothing but deposits is invoiced.
@@ -30,7 +36,7 @@ export function selectMissionFigures(state, mission) {
   const receipts = invoices.flatMap(({ id }) => state.ledgerEntries.findRows("documentId", id));
   const minutes = sumField(state.timeEntries.findRows("missionId", mission.id), "minutes");
   const isRateFromQuote =
-    quotedCents !== null && invoices.every((row) => row.isDeposit || row.creditedInvoiceId);
+    quotedCents !== null && !invoices.some((invoice) => isWorkInvoice(state, invoice));
   const earnedCents = isRateFromQuote ? quotedCents : invoicedCents;
   const hasDayRate = minutes > 0 && earnedCents > 0;
   return {

@@ -1,6 +1,7 @@
 import { assertRule } from "../../functions/domain/errors.js";
 import { MAX_NAME_LENGTH } from "../../functions/domain/limits.js";
 import { calculateLineCents } from "../../functions/domain/money.js";
+import { selectIsQuoteAccepted } from "../documents/summaries.js";
 import { getExistingRow } from "../rowCommands.js";
 import { runTransaction } from "../store/transaction.js";
 import { BILLING_UNITS, EMPTY_DELIVERABLE, EMPTY_MISSION } from "./schemas.js";
@@ -63,7 +64,7 @@ export async function createMissionFromQuote({ store, services }, quoteId) {
   const clock = { getNow: () => new Date(quote.updatedAt) };
   return runTransaction({ store, services: { ...services, clock } }, (transaction) => {
     const { state } = transaction;
-    assertRule(state.quoteDecisions.get(quoteId)?.outcome === "accepted", "quoteNotAccepted");
+    assertRule(selectIsQuoteAccepted(state, quoteId), "quoteNotAccepted");
     return selectQuoteMission(state, quoteId) ?? writeMission(transaction, quote, createdAt);
   });
 }

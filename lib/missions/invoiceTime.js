@@ -1,8 +1,10 @@
 import { getCalendarDate } from "../../functions/domain/dates.js";
+import { findLiveFinalInvoice } from "../../functions/domain/deposits.js";
 import { assertRule } from "../../functions/domain/errors.js";
 import { selectTimeZone } from "../business/selectors.js";
 import { sortAscending } from "../collections.js";
 import { writeDraft } from "../documents/drafts.js";
+import { selectProposedVatTreatment } from "../documents/proposedVatTreatment.js";
 import { writeRow } from "../rowCommands.js";
 import { runTransaction } from "../store/transaction.js";
 import { selectUnbilledEntries } from "../timeEntries/billedEntries.js";
@@ -38,6 +40,11 @@ export function selectBillableEntries(state, missionId, startDate, endDate) {
   );
 }
 
+/** Tells whether the quote of `mission` has a final invoice, which may already cover its time. */
+export function selectIsQuoteInvoiced({ documents }, { quoteId }) {
+  return Boolean(quoteId && findLiveFinalInvoice(documents.findRows("sourceQuoteId", quoteId)));
+}
+
 /** Both phones derive the same id, so time invoiced on each while offline gives one draft. */
 function getNextInvoiceId({ documents }, missionId) {
   let sequence = 1;
@@ -69,7 +76,9 @@ export function invoiceTime(context, { missionId, startDate, endDate, ...rateFie
       serviceDate: period.startDate,
       serviceEndDate: period.endDate > period.startDate ? period.endDate : null,
       templateId: quote?.templateId ?? null,
-      chosenVatTreatment: quote?.chosenVatTreatment ?? null,
+      chosenVatTreatment: quote
+        ? quote.chosenVatTreatment
+        : selectProposedVatTreatment(state, mission.contactId),
       purchaseOrder: quote?.purchaseOrder ?? "",
     });
   });

@@ -1,6 +1,7 @@
 import { groupItems, memoizeByObject, sortAscending, sortDescending } from "../collections.js";
 import { getContactSearchText, selectContactName } from "../contacts/selectors.js";
 import { sortDocuments } from "../documents/selectors.js";
+import { selectIsQuoteAccepted } from "../documents/summaries.js";
 import { createMatcher, normalizeText } from "../search.js";
 import { createSelector } from "../store/createSelector.js";
 import { isPastDue } from "./plan.js";
@@ -30,8 +31,7 @@ export function selectQuoteMission(state, quoteId) {
 
 /** Returns the accepted quotes of a contact that have no mission. */
 export function selectLinkableQuotes(state, contactId) {
-  const isLinkable = ({ id }) =>
-    state.quoteDecisions.get(id)?.outcome === "accepted" && !selectQuoteMission(state, id);
+  const isLinkable = ({ id }) => selectIsQuoteAccepted(state, id) && !selectQuoteMission(state, id);
   return sortDocuments(state.documents.findRows("contactId", contactId).filter(isLinkable));
 }
 

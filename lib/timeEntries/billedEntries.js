@@ -10,7 +10,7 @@ export const TIME_LINE_ID = "time";
  * Returns a Map from the id of each billed time entry to its draft or issued invoice. Entries store
  * no billing state, so deleting a draft or crediting an invoice in full frees them on every phone.
  */
-export const selectInvoicesByEntryId = createSelector(["documents"], (documents) => {
+const selectInvoicesByEntryId = createSelector(["documents"], (documents) => {
   const invoicesByEntryId = new Map();
   for (const invoice of documents.rows) {
     if (!invoice.timeEntryIds) continue;

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createMissionFromQuote } from "../../lib/missions/fromQuote.js";
 import { createTestAccount } from "../support/accounts.js";
-import { createAcceptedQuote, createClient } from "../support/billing.js";
+import { createAcceptedQuote, createClient, issueFinalInvoice } from "../support/billing.js";
 import {
   expectText,
   fillFields,
@@ -73,6 +73,19 @@ test("invoicing time asks for a missing rate and saves it on the mission", async
   const { missions, documents } = await readStoredState(context);
   expect(missions.rows).toMatchObject([{ rateCents: 6250 }]);
   expect(documents.rows).toMatchObject([{ totalExclTaxCents: 9375 }]);
+});
+
+test("invoicing time warns when the mission's quote is already invoiced", async () => {
+  const context = await createTestAccount();
+  const quote = await createAcceptedQuote(context);
+  await logTime(context, 90, { missionId: (await createMissionFromQuote(context, quote.id)).id });
+  await issueFinalInvoice(context, quote);
+  await openMissions(context);
+  await tapControl(/Relevé de terrain/);
+
+  await tapControl("Invoice time");
+
+  await expectText(/^Quote D-2027-0001 is already converted to an invoice/);
 });
 
 test("deleting a mission returns to the list", async () => {

@@ -73,8 +73,12 @@ export const fr = {
     time: "Temps non facturé",
     amount: "Montant HT",
     submit: "Créer le brouillon de facture",
-    quoteWarning:
-      "Cette facture ne sera pas déduite du devis {{quoteNumber}}. Pour facturer le montant convenu, convertissez le devis.",
+    duplicated: "Copie créée sans le temps passé, qui ne se facture qu’une fois.",
+    quoteWarnings: {
+      invoiced:
+        "Le devis {{quoteNumber}} est déjà converti en facture. Ne facturez ici que le temps qu’il ne couvre pas.",
+      open: "Cette facture ne sera pas déduite du devis {{quoteNumber}}. Pour facturer le montant convenu, convertissez le devis.",
+    },
   },
   delete: "Supprimer la mission",
   deleteMessage:
@@ -88,7 +92,7 @@ export const fr = {
     noUnbilledTime: "Aucun temps à facturer sur cette période.",
     tooManyTimeEntries: "Une facture regroupe au plus {{max}} saisies. Raccourcissez la période.",
     timeAlreadyInvoiced:
-      "Une partie de ce temps figure déjà sur la facture {{number}}. Supprimez ce brouillon, puis facturez le temps restant depuis la mission.",
+      "Une partie de ce temps figure déjà sur la facture {{number}}. Supprimez ce brouillon, puis facturez le temps restant.",
   },
 };
 
@@ -162,8 +166,12 @@ export const en = {
     time: "Unbilled time",
     amount: "Amount excl. VAT",
     submit: "Create the draft invoice",
-    quoteWarning:
-      "This invoice will not be deducted from quote {{quoteNumber}}. To invoice the agreed amount, convert the quote.",
+    duplicated: "Copied without the time spent, which is invoiced only once.",
+    quoteWarnings: {
+      invoiced:
+        "Quote {{quoteNumber}} is already converted to an invoice. Invoice only the time that it does not cover.",
+      open: "This invoice will not be deducted from quote {{quoteNumber}}. To invoice the agreed amount, convert the quote.",
+    },
   },
   delete: "Delete mission",
   deleteMessage:
@@ -177,6 +185,6 @@ export const en = {
     noUnbilledTime: "There is no unbilled time in this period.",
     tooManyTimeEntries: "An invoice holds at most {{max}} time entries. Shorten the period.",
     timeAlreadyInvoiced:
-      "Some of this time is already on invoice {{number}}. Delete this draft, then invoice the remaining time from the mission.",
+      "Some of this time is already on invoice {{number}}. Delete this draft, then invoice the remaining time.",
   },
 };

@@ -4,29 +4,12 @@ import { test } from "node:test";
 import fastCheck from "fast-check";
 
 import { calculateLineCents } from "../../../functions/domain/money.js";
-import { deleteDraft } from "../../../lib/documents/drafts.js";
 import { issueDocument } from "../../../lib/documents/issue.js";
-import { reissueInvoice } from "../../../lib/documents/replacements.js";
 import { buildTimeLine } from "../../../lib/missions/timeLine.js";
 import { saveTask } from "../../../lib/tasks/commands.js";
-import { selectEntryInvoice } from "../../../lib/timeEntries/billedEntries.js";
-import { deleteTimeEntry, saveTimeEntry } from "../../../lib/timeEntries/commands.js";
-import {
-  createTestAccount,
-  openSecondPhone,
-  synchronizeAll,
-  VAT_BUSINESS,
-} from "../../support/accounts.js";
-import { buildLine, issueCreditNote, issueFullCreditNote } from "../../support/billing.js";
-import { runSelector } from "../../support/finance.js";
+import { VAT_BUSINESS } from "../../support/accounts.js";
 import { assertProperty } from "../../support/properties.js";
-import { createMission, invoiceAllTime, listValues, logTime } from "../../support/work.js";
-
-async function createTimedMission(minutes, missionFields, accountOptions) {
-  const context = await createTestAccount(accountOptions);
-  const mission = await createMission(context, missionFields);
-  return { context, mission, entry: await logTime(context, minutes, { missionId: mission.id }) };
-}
+import { createTimedMission, invoiceAllTime, logTime } from "../../support/work.js";
 
 const DAY_RATE = { billingUnit: "day", rateCents: 40000 };
 
@@ -100,79 +83,4 @@ test("bills only the period's entries, and dates the service from them", async (
     [draft.totalExclTaxCents, draft.serviceDate, draft.serviceEndDate],
     [12000, "2026-12-03", "2026-12-31"],
   );
-});
-
-test("an entry is billed once", async () => {
-  const { context, mission } = await createTimedMission(60);
-  await issueDocument(context, await invoiceAllTime(context, mission));
-
-  await assert.rejects(invoiceAllTime(context, mission), { code: "noUnbilledTime" });
-});
-
-test("an entry on a draft can be neither corrected nor deleted", async () => {
-  const { context, mission, entry } = await createTimedMission(60);
-  await invoiceAllTime(context, mission);
-
-  await assert.rejects(saveTimeEntry(context, { id: entry.id, minutes: 5 }), {
-    code: "timeEntryBilled",
-  });
-  await assert.rejects(deleteTimeEntry(context, entry.id), { code: "timeEntryBilled" });
-});
-
-test("deleting the draft frees its entries", async () => {
-  const { context, mission, entry } = await createTimedMission(60);
-  await deleteDraft(context, (await invoiceAllTime(context, mission)).id);
-
-  assert.deepEqual((await invoiceAllTime(context, mission)).timeEntryIds, [entry.id]);
-});
-
-test("a partly credited invoice keeps its entries", async () => {
-  const { context, mission, entry } = await createTimedMission(60);
-  const invoice = await issueDocument(context, await invoiceAllTime(context, mission));
-
-  await issueCreditNote(context, invoice, [buildLine(1000)]);
-
-  assert.equal(runSelector(context, selectEntryInvoice, entry.id).id, invoice.id);
-});
-
-async function createCancelledTimeInvoice() {
-  const { context, mission, entry } = await createTimedMission(60);
-  const invoice = await issueDocument(context, await invoiceAllTime(context, mission));
-  await issueFullCreditNote(context, invoice);
-  return { context, mission, entry, invoice };
-}
-
-test("a fully credited invoice frees its entries", async () => {
-  const { context, mission, entry } = await createCancelledTimeInvoice();
-
-  const invoice = await issueDocument(context, await invoiceAllTime(context, mission));
-
-  assert.deepEqual(invoice.timeEntryIds, [entry.id]);
-});
-
-test("a reissued invoice takes over the entries of the cancelled one", async () => {
-  const { context, mission, invoice } = await createCancelledTimeInvoice();
-  await reissueInvoice(context, invoice.id);
-
-  await assert.rejects(invoiceAllTime(context, mission), { code: "noUnbilledTime" });
-});
-
-test("a cancelled invoice cannot be issued again once its time is on another", async () => {
-  const { context, mission, invoice } = await createCancelledTimeInvoice();
-  await issueDocument(context, await invoiceAllTime(context, mission));
-  const draft = await reissueInvoice(context, invoice.id);
-
-  await assert.rejects(issueDocument(context, draft), { code: "timeAlreadyInvoiced" });
-});
-
-test("two offline phones that invoice the same time end with one draft", async () => {
-  const { context, mission } = await createTimedMission(60);
-  await synchronizeAll(context);
-  const secondPhone = await openSecondPhone(context);
-  await invoiceAllTime(context, mission);
-  await invoiceAllTime(secondPhone, mission);
-
-  await synchronizeAll(context, secondPhone);
-
-  assert.deepEqual(listValues(context, "documents", "totalExclTaxCents"), [6000]);
 });

@@ -23,6 +23,7 @@ import {
   issueCreditNote,
   issueDeposit,
   issueFinalInvoice,
+  issueFullCreditNote,
   payInvoice,
 } from "../../support/billing.js";
 import { runSelector } from "../../support/finance.js";
@@ -118,6 +119,14 @@ async function createTimedQuoteMission() {
 
 test("the day rate uses the quote while only a deposit is invoiced", async () => {
   const { context, mission } = await createTimedQuoteMission();
+
+  assert.equal(runSelector(context, selectMissionFigures, mission).dayRateCents, 72500);
+});
+
+test("the day rate uses the quote again once the final invoice is cancelled", async () => {
+  const { context, quote, mission } = await createTimedQuoteMission();
+
+  await issueFullCreditNote(context, await issueFinalInvoice(context, quote));
 
   assert.equal(runSelector(context, selectMissionFigures, mission).dayRateCents, 72500);
 });

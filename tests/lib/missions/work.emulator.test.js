@@ -1,14 +1,16 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { MINUTE_MS } from "../../../functions/domain/wallClock.js";
 import { deleteContact, saveContact } from "../../../lib/contacts/commands.js";
+import { issueDocument } from "../../../lib/documents/issue.js";
 import { saveFollowUp } from "../../../lib/followUps/commands.js";
 import { deleteMission } from "../../../lib/missions/commands.js";
 import { createMissionFromQuote } from "../../../lib/missions/fromQuote.js";
 import { deletePhase, saveDeliverable, savePhase } from "../../../lib/missions/plan.js";
 import { startTimer, stopTimer } from "../../../lib/pomodoro/commands.js";
-import { MS_PER_MINUTE } from "../../../lib/pomodoro/timer.js";
 import { deleteTask, saveTask, setTaskDone } from "../../../lib/tasks/commands.js";
+import { saveTimeEntry } from "../../../lib/timeEntries/commands.js";
 import {
   createTestAccount,
   listRows,
@@ -17,7 +19,13 @@ import {
 } from "../../support/accounts.js";
 import { buildLine, createAcceptedQuote, createClient } from "../../support/billing.js";
 import { createEmulatorBackend } from "../../support/emulatorBackend.js";
-import { createMission, invoiceAllTime, listValues, logTime } from "../../support/work.js";
+import {
+  createMission,
+  createTimedMission,
+  invoiceAllTime,
+  listValues,
+  logTime,
+} from "../../support/work.js";
 
 async function assertQueueDrains(context) {
   await synchronizeAll(context);
@@ -55,7 +63,7 @@ test("the rules accept what the mission, task and time commands write", async ()
   await setTaskDone(context, task.id, true);
   await logTime(context, 90, { taskId: task.id, note: "Chapitre 2" });
   await startTimer(context, { taskId: task.id });
-  context.services.clock.advance(MS_PER_MINUTE);
+  context.services.clock.advance(MINUTE_MS);
   await stopTimer(context);
   await invoiceAllTime(context, mission);
   await assertQueueDrains(context);
@@ -66,4 +74,24 @@ test("the rules accept what the mission, task and time commands write", async ()
   await assertQueueDrains(context);
 
   assert.deepEqual(listValues(await openSecondPhone(context), "timeEntries", "minutes"), [1, 90]);
+});
+
+test("the server refuses a draft whose 31st entry is on another mission's invoice", async () => {
+  const { context, mission, entry } = await createTimedMission(
+    60,
+    {},
+    { backend: createEmulatorBackend() },
+  );
+  await synchronizeAll(context);
+  const secondPhone = await openSecondPhone(context);
+  await issueDocument(context, await invoiceAllTime(context, mission));
+  const otherMission = await createMission(secondPhone);
+  await saveTimeEntry(secondPhone, { id: entry.id, missionId: otherMission.id });
+  // One Firestore filter holds 30 ids.
+  for (let index = 0; index < 30; index += 1) {
+    await logTime(secondPhone, 5, { missionId: otherMission.id, date: "2024-01-08" });
+  }
+  const draft = await invoiceAllTime(secondPhone, otherMission);
+
+  await assert.rejects(issueDocument(secondPhone, draft), { code: "timeAlreadyInvoiced" });
 });

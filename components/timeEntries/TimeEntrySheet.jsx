@@ -15,8 +15,8 @@ import FormSheet from "../ui/FormSheet.jsx";
 import TextField from "../ui/TextField.jsx";
 import TargetField from "./TargetField.jsx";
 
-/** Edits `entry`, or creates one with its fields if it has no id. */
-export default function TimeEntrySheet({ entry, today, onClose }) {
+/** Edits `entry`, or creates one with its fields if it has no id. `onSaved` receives its date. */
+export default function TimeEntrySheet({ entry, today, onSaved, onClose }) {
   const { t } = useI18n();
   const context = useAccount();
   const { showMessage } = useFeedback();
@@ -32,6 +32,7 @@ export default function TimeEntrySheet({ entry, today, onClose }) {
     async onSubmit(fields) {
       await saveTimeEntry(context, fields);
       showMessage(t("tasks.time.saved"));
+      onSaved?.(fields.date ?? entry.date);
       onClose();
     },
   });

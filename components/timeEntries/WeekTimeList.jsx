@@ -3,6 +3,7 @@ import { useState } from "react";
 import { addCalendarDays } from "../../functions/domain/dates.js";
 import { useI18n } from "../../hooks/useI18n.js";
 import { useStore } from "../../hooks/useStore.js";
+import { getWeekStart } from "../../lib/agenda/periods.js";
 import { getIsoWeek } from "../../lib/timeEntries/periods.js";
 import { selectWeekEntries } from "../../lib/timeEntries/selectors.js";
 import EmptyState from "../ui/EmptyState.jsx";
@@ -15,10 +16,16 @@ import WeekTotals from "./WeekTotals.jsx";
 /** One week's totals and entries, with the button that adds time by hand. */
 export default function WeekTimeList({ today }) {
   const { t } = useI18n();
-  const [weekOffset, setWeekOffset] = useState(0);
+  const [selectedDate, setSelectedDate] = useState(null);
   const [editedEntry, setEditedEntry] = useState(null);
-  const week = getIsoWeek(addCalendarDays(today, 7 * weekOffset));
+  const week = getIsoWeek(selectedDate ?? today);
   const entries = useStore(selectWeekEntries, week.startDate);
+
+  /** The current week is stored as null, so that it follows `today`. */
+  function showWeekOf(date) {
+    setSelectedDate(getWeekStart(date) === getWeekStart(today) ? null : date);
+  }
+
   return (
     <>
       <ItemList
@@ -26,7 +33,10 @@ export default function WeekTimeList({ today }) {
         items={entries}
         renderItem={(entry) => <TimeEntryRow showsProject entry={entry} onEdit={setEditedEntry} />}
         ListHeaderComponent={
-          <WeekTotals week={week} onShift={(step) => setWeekOffset(weekOffset + step)} />
+          <WeekTotals
+            week={week}
+            onShift={(step) => showWeekOf(addCalendarDays(week.startDate, 7 * step))}
+          />
         }
         emptyState={
           <EmptyState
@@ -38,10 +48,15 @@ export default function WeekTimeList({ today }) {
       />
       <FloatingButton
         label={t("tasks.time.new")}
-        onPress={() => setEditedEntry({ date: weekOffset < 0 ? week.startDate : today })}
+        onPress={() => setEditedEntry({ date: week.endDate < today ? week.startDate : today })}
       />
       {editedEntry && (
-        <TimeEntrySheet entry={editedEntry} today={today} onClose={() => setEditedEntry(null)} />
+        <TimeEntrySheet
+          entry={editedEntry}
+          today={today}
+          onSaved={showWeekOf}
+          onClose={() => setEditedEntry(null)}
+        />
       )}
     </>
   );

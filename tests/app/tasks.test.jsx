@@ -8,6 +8,7 @@ import {
   expectText,
   fillFields,
   launchApp,
+  pickDate,
   readStoredState,
   tapControl,
 } from "../support/screens.jsx";
@@ -79,6 +80,19 @@ test("the previous week shows its time per project", async () => {
 
   await expectText("Week 53");
   await expectLabel("Atlas, 1 h 15");
+});
+
+test("saving time in another week shows that week", async () => {
+  await openTasks(await createTestAccount());
+  await tapControl("Time");
+  await tapControl("Add time");
+  await fillFields({ Duration: "2h" });
+  await pickDate("Date", "2026-12-31");
+
+  await tapControl("Save");
+
+  await expectText("Week 53");
+  await expectLabel("Total, 2 h");
 });
 
 test("the New Task link leaves the Time view and focuses quick add", async () => {

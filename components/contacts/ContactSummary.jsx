@@ -18,7 +18,6 @@ export default function ContactSummary({ contact }) {
   const { t, language } = useI18n();
   const services = useServices();
   const { kind, category, companyId, email, phone } = contact;
-  const registration = companyId && `${isSiret(companyId) ? "SIRET" : "SIREN"}\u00a0${companyId}`;
   const callUrl = buildCallUrl(phone);
   const address = describeAddress(contact.address, language);
 
@@ -27,7 +26,7 @@ export default function ContactSummary({ contact }) {
       <ListRow
         leading={<Avatar name={contact.name} />}
         title={contact.name}
-        subtitle={[t(`contacts.categories.${category}`), registration].filter(Boolean).join(" · ")}
+        subtitle={t(`contacts.categories.${category}`)}
         trailing={
           <Badge
             tone={kind === "prospect" ? "amber" : "green"}
@@ -52,6 +51,9 @@ export default function ContactSummary({ contact }) {
         />
       )}
       {address !== "" && <ListRow icon="map-pin" title={address} />}
+      {companyId !== "" && (
+        <ListRow icon="hash" title={companyId} subtitle={isSiret(companyId) ? "SIRET" : "SIREN"} />
+      )}
     </RowGroup>
   );
 }

@@ -103,3 +103,15 @@ test("offers the system settings when contacts access is denied", async () => {
 
   expect(context.services.linking.openedUrls).toEqual(["app-settings:"]);
 });
+
+test("a picked contact without an e-mail address keeps the typed one", async () => {
+  const contactPicker = createFakeContactPicker({ contact: { name: "Hélène Roussel" } });
+  await launchApp(await createTestAccount({ contactPicker }));
+  await tapControl("Create your first client");
+  await fillFields({ "E-mail": "helene@valbrune.example" });
+
+  await tapControl("Fill from my contacts");
+
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Hélène Roussel");
+  expect(screen.getByLabelText("E-mail")).toHaveDisplayValue("helene@valbrune.example");
+});

@@ -1,11 +1,10 @@
 import { useState } from "react";
 
+import PermissionBanner from "../../../components/notifications/PermissionBanner.jsx";
 import DurationsSheet from "../../../components/pomodoro/DurationsSheet.jsx";
 import TimerControls from "../../../components/pomodoro/TimerControls.jsx";
 import TimerDial from "../../../components/pomodoro/TimerDial.jsx";
 import TargetField from "../../../components/timeEntries/TargetField.jsx";
-import Banner from "../../../components/ui/Banner.jsx";
-import Button from "../../../components/ui/Button.jsx";
 import ListRow from "../../../components/ui/ListRow.jsx";
 import RowGroup from "../../../components/ui/RowGroup.jsx";
 import Screen from "../../../components/ui/Screen.jsx";
@@ -22,7 +21,6 @@ import {
   selectTimer,
   selectTimerSummary,
 } from "../../../lib/pomodoro/selectors.js";
-import { useServices } from "../../../providers/ServicesProvider.jsx";
 
 const NO_TARGET = { taskId: null, missionId: null };
 
@@ -34,7 +32,6 @@ function buildIdleSummary({ workMinutes }) {
 
 export default function PomodoroScreen() {
   const { t } = useI18n();
-  const { linking } = useServices();
   const timer = useStore(selectTimer);
   const summary = useStore(selectTimerSummary);
   const settings = useStore(selectPomodoroSettings);
@@ -72,15 +69,7 @@ export default function PomodoroScreen() {
             onPress={() => setIsSheetOpen(true)}
           />
         </RowGroup>
-        {isPermissionRefused && (
-          <Banner icon="bell-off" message={t("pomodoro.notificationsDenied")}>
-            <Button
-              variant="secondary"
-              label={t("common.openSettings")}
-              onPress={linking.openSettings}
-            />
-          </Banner>
-        )}
+        {isPermissionRefused && <PermissionBanner message={t("pomodoro.notificationsDenied")} />}
       </ScrollBody>
       {isSheetOpen && <DurationsSheet settings={settings} onClose={() => setIsSheetOpen(false)} />}
     </Screen>

@@ -9,7 +9,7 @@ const MAX_GROUP_COUNT = 62;
 const HORIZONS_DAYS = [21, 92, 731];
 
 /** Groups the reminders due within five minutes of a group's first, so that none is late. */
-export function groupReminders(reminders) {
+function groupReminders(reminders) {
   const groups = [];
   for (const reminder of sortAscending(reminders, ({ dueMs }) => dueMs)) {
     const group = groups[groups.length - 1];

@@ -43,7 +43,7 @@ test("with permission denied, a due reminder shows on the Cockpit until it is di
 test("with permission denied, the settings lead to the phone's settings", async () => {
   const { linking } = (await launchWithoutPermission()).services;
   await openReminderSettings();
-  await tapControl("Open the phone’s settings");
+  await tapControl("Open settings");
 
   expect(linking.openedUrls).toEqual(["app-settings:"]);
 });

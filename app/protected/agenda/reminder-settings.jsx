@@ -1,6 +1,5 @@
+import PermissionBanner from "../../../components/notifications/PermissionBanner.jsx";
 import ReminderField from "../../../components/reminders/ReminderField.jsx";
-import Banner from "../../../components/ui/Banner.jsx";
-import Button from "../../../components/ui/Button.jsx";
 import Card from "../../../components/ui/Card.jsx";
 import Screen from "../../../components/ui/Screen.jsx";
 import ScrollBody from "../../../components/ui/ScrollBody.jsx";
@@ -12,11 +11,7 @@ import TimeField from "../../../components/ui/TimeField.jsx";
 import { useI18n } from "../../../hooks/useI18n.js";
 import { useStore } from "../../../hooks/useStore.js";
 import { MAX_FORM_WIDTH } from "../../../lib/design/tokens.js";
-import {
-  requestNotificationPermission,
-  selectReminderSettings,
-  updateReminderSettings,
-} from "../../../lib/reminders/settings.js";
+import { selectReminderSettings, updateReminderSettings } from "../../../lib/reminders/settings.js";
 import { useAccount } from "../../../providers/AccountProvider.jsx";
 import { useFeedback } from "../../../providers/FeedbackProvider.jsx";
 
@@ -45,19 +40,7 @@ export default function ReminderSettingsScreen() {
           />
         </Card>
         {isEnabled && permission !== "granted" && (
-          <Banner icon="bell-off" message={t("reminders.notAllowed")}>
-            {permission === "denied" ? (
-              <Button
-                label={t("reminders.openSettings")}
-                onPress={context.services.linking.openSettings}
-              />
-            ) : (
-              <Button
-                label={t("reminders.allow")}
-                onPress={() => requestNotificationPermission(context)}
-              />
-            )}
-          </Banner>
+          <PermissionBanner message={t("reminders.notAllowed")} />
         )}
         <Section title={t("reminders.defaults")}>
           <Card>

@@ -6,7 +6,6 @@ export const fr = {
   notAllowed:
     "Les notifications ne sont pas autorisées : les rappels ne s’affichent que dans l’application.",
   allow: "Autoriser les notifications",
-  openSettings: "Ouvrir les réglages du téléphone",
   defaults: "Par défaut",
   timedDefault: "Nouveaux événements",
   allDayDefault: "Nouveaux événements sur la journée",
@@ -42,7 +41,6 @@ export const en = {
   disabledHint: "Reminders are off on this phone (Settings, Reminders).",
   notAllowed: "Notifications are not allowed, so reminders show only inside the app.",
   allow: "Allow notifications",
-  openSettings: "Open the phone’s settings",
   defaults: "Defaults",
   timedDefault: "New events",
   allDayDefault: "New all-day events",

@@ -2,6 +2,7 @@ import { countDaysBetween, getYear } from "../../functions/domain/dates.js";
 import { sumField } from "../../functions/domain/money.js";
 import { selectBusiness } from "../business/selectors.js";
 import { groupItems, sortAscending } from "../collections.js";
+import { selectOriginalEntry } from "../payments/selectors.js";
 import { createSelector } from "../store/createSelector.js";
 import { isMicroEnterprise } from "./regime.js";
 import { selectPeriodEntries } from "./selectors.js";
@@ -53,13 +54,25 @@ function isOutsideVatThresholds({ vatTreatment, operationType }) {
   return vatTreatment === "exemptTraining" || (isCrossBorder && operationType === "services");
 }
 
-function selectCountedEntries(state, name, year) {
-  const entries = selectPeriodEntries(state, String(year));
-  if (name === "microCeiling") return entries;
-  return entries.filter(({ documentId }) => {
+function selectVatEntries(state, year) {
+  return selectPeriodEntries(state, String(year)).filter(({ documentId }) => {
     const invoice = state.documents.get(documentId);
     return !invoice || !isOutsideVatThresholds(invoice);
   });
+}
+
+/**
+ * A payment received under the exemption counts in full even after its transfer to an invoice with
+ * VAT. Otherwise, reissuing the invoice that crossed a threshold could undo the crossing.
+ */
+function sumVatTurnoverCents(state, entries) {
+  const { vatDueDate } = selectBusiness(state);
+  const transferredEntries = entries.filter((entry) => {
+    if (!vatDueDate || entry.vatCents === 0 || entry.date > vatDueDate) return false;
+    const { documentId } = selectOriginalEntry(state, entry);
+    return state.documents.get(documentId)?.vatTreatment === "exempt";
+  });
+  return sumField(entries, "amountExclTaxCents") + sumField(transferredEntries, "vatCents");
 }
 
 function getLevel(turnoverCents, limitCents) {
@@ -71,7 +84,10 @@ function getLevel(turnoverCents, limitCents) {
 export function selectGauge(state, name, year) {
   const limitCents = getThresholds(selectBusiness(state), year)?.limitsCents[name];
   if (!limitCents) return null;
-  const turnoverCents = sumField(selectCountedEntries(state, name, year), "amountExclTaxCents");
+  const turnoverCents =
+    name === "microCeiling"
+      ? sumField(selectPeriodEntries(state, String(year)), "amountExclTaxCents")
+      : sumVatTurnoverCents(state, selectVatEntries(state, year));
   return { name, limitCents, turnoverCents, level: getLevel(turnoverCents, limitCents) };
 }
 
@@ -101,13 +117,10 @@ export function selectVatDueDate(state, year) {
   const thresholds = getThresholds(selectBusiness(state), year);
   if (!thresholds) return null;
   // A reversal has its original's date, so daily totals never count a reversed entry.
-  const entriesByDate = groupItems(
-    selectCountedEntries(state, "vatUpper", year),
-    (row) => row.date,
-  );
+  const entriesByDate = groupItems(selectVatEntries(state, year), (row) => row.date);
   let turnoverCents = 0;
   for (const [date, entries] of sortAscending([...entriesByDate], ([key]) => key)) {
-    turnoverCents += sumField(entries, "amountExclTaxCents");
+    turnoverCents += sumVatTurnoverCents(state, entries);
     if (turnoverCents > thresholds.limitsCents.vatUpper) return date;
   }
   return null;

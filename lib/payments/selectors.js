@@ -4,6 +4,8 @@ import { sumTotals } from "../../functions/domain/totals.js";
 import { sortAscending } from "../collections.js";
 import { createSelector } from "../store/createSelector.js";
 
+const CORRECTION_ID_SEPARATOR = "-correction-";
+
 export const selectLastPaymentMethod = createSelector(["payments"], (payments) => {
   let latest = { recordedAt: "", method: "transfer" };
   for (const payment of payments.rows) {
@@ -35,8 +37,13 @@ export function getReversalId(entryId) {
 
 /** The id derives from the corrected entry's, so two phones cannot both enter it again. */
 export function getCorrectionId(entryId) {
-  const [originalId, correctionCount = 0] = entryId.split("-correction-");
-  return `${originalId}-correction-${Number(correctionCount) + 1}`;
+  const [originalId, correctionCount = 0] = entryId.split(CORRECTION_ID_SEPARATOR);
+  return `${originalId}${CORRECTION_ID_SEPARATOR}${Number(correctionCount) + 1}`;
+}
+
+/** Returns `entry` as it was first recorded, before any correction or transfer. */
+export function selectOriginalEntry(state, entry) {
+  return state.ledgerEntries.get(entry.id.split(CORRECTION_ID_SEPARATOR)[0]) ?? entry;
 }
 
 /** Returns the ledger entry that reverses `entryId`, or undefined. */

@@ -3,6 +3,9 @@ import { test } from "node:test";
 
 import { updateBusiness } from "../../../lib/business/commands.js";
 import { selectBusiness } from "../../../lib/business/selectors.js";
+import { issueDocument } from "../../../lib/documents/issue.js";
+import { transferPayments } from "../../../lib/documents/paymentTransfer.js";
+import { reissueInvoice } from "../../../lib/documents/replacements.js";
 import { selectAlerts } from "../../../lib/finance/alerts.js";
 import { applyPendingVatSwitch, saveRegime } from "../../../lib/finance/commands.js";
 import { correctEntry, reverseEntry } from "../../../lib/payments/commands.js";
@@ -12,7 +15,12 @@ import {
   synchronizeAll,
   VAT_BUSINESS,
 } from "../../support/accounts.js";
-import { buildLine, createSentInvoice, payInvoice } from "../../support/billing.js";
+import {
+  buildLine,
+  createSentInvoice,
+  issueFullCreditNote,
+  payInvoice,
+} from "../../support/billing.js";
 import { addReceipt, createAccountOn, runSelector, setToday } from "../../support/finance.js";
 
 const EXEMPT = { vatExempt: true, vatDueDate: null };
@@ -110,6 +118,22 @@ test("leaves the return to the exemption to the user once an invoice has charged
 
   assert.equal(getVatStatus(context).vatExempt, false);
   assert.equal(runSelector(context, selectAlerts, "2027-01-08")[0].kind, "vatNotDue");
+});
+
+test("keeps VAT due after the crossing invoice is reissued with VAT", async () => {
+  const context = await createTestAccount({ business: { vatNumber: "FR44732829320" } });
+  await addReceipt(context, 3990000);
+  const invoice = await createSentInvoice(context);
+  await payInvoice(context, invoice, 145000);
+  await issueFullCreditNote(context, invoice);
+  const replacement = await issueDocument(context, await reissueInvoice(context, invoice.id));
+
+  await transferPayments(context, replacement.id);
+
+  assert.equal(replacement.vatCents, 29000);
+  assert.deepEqual(runSelector(context, selectAlerts, "2027-01-08"), [
+    { id: "2027/vatDue", kind: "vatDue", values: { date: "2027-01-08", invoiceNumbers: [] } },
+  ]);
 });
 
 test("never exempts a business that chose to charge VAT", async () => {

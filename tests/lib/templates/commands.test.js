@@ -10,6 +10,7 @@ import { deleteTemplate, saveTemplate } from "../../../lib/templates/commands.js
 import { parseAccentHex } from "../../../lib/templates/schemas.js";
 import {
   createTestAccount,
+  listRows,
   openSecondPhone,
   synchronizeAll,
   VAT_BUSINESS,
@@ -138,3 +139,16 @@ for (const [text, expectedHex] of [
     assert.equal(parseAccentHex(text), expectedHex);
   });
 }
+
+test("a first template made offline keeps the business details entered on another phone", async () => {
+  const context = await createTestAccount();
+  const secondPhone = await openSecondPhone(context);
+  context.services.clock.setNow("2027-01-09T09:00:00Z");
+  await updateBusiness(context, { phone: "06 39 98 12 34" });
+  secondPhone.services.clock.setNow("2027-01-10T09:00:00Z");
+
+  await saveTemplate(secondPhone, { name: "Études" });
+  await synchronizeAll(context, secondPhone);
+
+  assert.equal(listRows(secondPhone, "business")[0].phone, "06 39 98 12 34");
+});

@@ -44,6 +44,7 @@ test("the server accepts a revision, a signature, a reminder, credit notes and a
 
   const { id, number } = await issueDocument(context, await reissueInvoice(context, invoice.id));
   await transferPayments(context, id);
+  await synchronizeAll(context);
 
   assert.match(number, /^F-\d{4}-0005$/);
   assert.deepEqual(listRows(context, "syncOps"), []);

@@ -1,5 +1,9 @@
 module.exports = {
   presets: ["babel-preset-expo"],
-  // Jest runs CommonJS, so `import()` has to become `require()` there.
-  env: { test: { plugins: ["@babel/plugin-transform-dynamic-import"] } },
+  env: {
+    // Keeps the Paper components that the app does not import out of the bundle.
+    production: { plugins: ["react-native-paper/babel"] },
+    // Jest runs CommonJS, so `import()` has to become `require()` there.
+    test: { plugins: ["@babel/plugin-transform-dynamic-import"] },
+  },
 };

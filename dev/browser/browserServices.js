@@ -5,6 +5,7 @@ import { STACK_SCREENS } from "../../app/protected/routes.js";
 import { appState } from "../../services/appState.js";
 import { clock } from "../../services/clock.js";
 import { createFakeDeviceServices } from "../fakes/fakeDeviceServices.js";
+import { createFakeNotifications } from "../fakes/notifications.js";
 import { fileServices } from "./files.js";
 import { mediaServices } from "./media.js";
 import { browserViews } from "./views.jsx";
@@ -31,6 +32,7 @@ export function createDeviceServices() {
       getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
     },
     network: { isOnline: async () => true, subscribe: () => () => {} },
+    notifications: createFakeNotifications({ permission: "granted" }),
     random: { createId: () => crypto.randomUUID(), getFraction: Math.random },
     views: browserViews,
   };

@@ -15,6 +15,7 @@ async function launchWithInvoice() {
   const context = await createTestAccount();
   await createSentInvoice(context);
   await launchApp(context);
+  return context;
 }
 
 async function typePayment() {
@@ -61,6 +62,17 @@ test("a sheet waits with its text while another screen is focused", async () => 
   await tapControl("Back");
 
   expect(await screen.findByLabelText("Amount")).toHaveDisplayValue("12");
+});
+
+test("a sheet and its question close when the session ends", async () => {
+  const { services } = await launchWithInvoice();
+  await typePayment();
+  await tapControl("Close");
+
+  await act(() => services.auth.signOut());
+
+  await findControl("Sign in");
+  expect(screen.queryByText(/Discard|F-2027-0001/, { includeHiddenElements: true })).toBeNull();
 });
 
 test("the back button skips a dialog that opened under the lock", async () => {

@@ -266,8 +266,8 @@ service cloud.firestore {
     function isLedgerEntry(row) {
       return hasOnlyFields(row, [
           'kind', 'paymentId', 'documentId', 'contactId', 'reversedEntryId', 'date', 'recordedAt',
-          'clientName', 'nature', 'method', 'invoiceNumber', 'reason', 'amountCents',
-          'amountExclTaxCents', 'vatCents'
+          'clientName', 'nature', 'method', 'invoiceNumber', 'reason', 'isOutsideVatThresholds',
+          'amountCents', 'amountExclTaxCents', 'vatCents'
         ])
         && row.kind in ['receipt', 'refund', 'reversal']
         && isOptionalId(row.get('paymentId', null))
@@ -281,6 +281,7 @@ service cloud.firestore {
         && isPaymentMethod(row.method)
         && isText(row.invoiceNumber, 200)
         && isOptionalText(row.get('reason', null), 500)
+        && row.get('isOutsideVatThresholds', false) is bool
         && row.amountCents is int
         && row.amountExclTaxCents is int
         && row.vatCents is int

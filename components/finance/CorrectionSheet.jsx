@@ -40,6 +40,7 @@ export default function CorrectionSheet({ entryId, onClose }) {
         invoiceNumber,
         nature,
         vatCents: formatAmountInput(vatCents),
+        isOutsideVatThresholds: entry.isOutsideVatThresholds,
       }),
     },
     schema: documentId ? paymentSchema : externalReceiptSchema,

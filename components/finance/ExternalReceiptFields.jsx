@@ -1,6 +1,7 @@
 import { useI18n } from "../../hooks/useI18n.js";
 import PaymentFields from "../payments/PaymentFields.jsx";
 import Disclosure from "../ui/Disclosure.jsx";
+import SwitchField from "../ui/SwitchField.jsx";
 import TextField from "../ui/TextField.jsx";
 
 /** The fields of `externalReceiptSchema`. The VAT field is collapsed unless `hasVat`. */
@@ -20,7 +21,15 @@ export default function ExternalReceiptFields({ form, today, hasVat }) {
         {...form.getField("invoiceNumber")}
       />
       <PaymentFields form={form} today={today} />
-      {hasVat && vatInput}
+      {hasVat ? (
+        vatInput
+      ) : (
+        <SwitchField
+          label={t("finance.entry.outsideVatThresholds")}
+          hint={t("finance.entry.outsideVatThresholdsHint")}
+          {...form.getField("isOutsideVatThresholds")}
+        />
+      )}
       <Disclosure
         label={t("common.moreOptions")}
         hasError={Boolean(natureField.error ?? vatField.error)}

@@ -34,6 +34,7 @@ function ReceiptForm({ previousEntry, onAddAnother, onClose }) {
       invoiceNumber: "",
       amountCents: "",
       vatCents: "",
+      isOutsideVatThresholds: previousEntry?.isOutsideVatThresholds ?? false,
       nature: previousEntry?.nature ?? OPERATION_LABELS[buildEmptyDraft(business).operationType],
       date: previousEntry?.date ?? today,
       method: previousEntry?.method ?? lastMethod,

@@ -55,9 +55,9 @@ function isOutsideVatThresholds({ vatTreatment, operationType }) {
 }
 
 function selectVatEntries(state, year) {
-  return selectPeriodEntries(state, String(year)).filter(({ documentId }) => {
-    const invoice = state.documents.get(documentId);
-    return !invoice || !isOutsideVatThresholds(invoice);
+  return selectPeriodEntries(state, String(year)).filter((entry) => {
+    const invoice = state.documents.get(entry.documentId);
+    return !(invoice ? isOutsideVatThresholds(invoice) : entry.isOutsideVatThresholds);
   });
 }
 

@@ -125,6 +125,7 @@ export function writeExternalReceipt(transaction, receipt, correctedEntry) {
     amountCents,
     amountExclTaxCents: amountCents - vatCents,
     vatCents,
+    isOutsideVatThresholds: receipt.isOutsideVatThresholds ?? false,
   });
 }
 

@@ -1,4 +1,4 @@
-import { object, string } from "yup";
+import { boolean, object, string } from "yup";
 
 import { defineAmount, defineText, REQUIRED } from "../forms/fields.js";
 
@@ -18,6 +18,7 @@ export const externalReceiptSchema = paymentSchema.shape({
   invoiceNumber: defineText().required(REQUIRED),
   nature: defineText().required(REQUIRED),
   vatCents: defineAmount(),
+  isOutsideVatThresholds: boolean(),
 });
 
 export const reversalSchema = object({ reason: defineText(MAX_REASON_LENGTH) });

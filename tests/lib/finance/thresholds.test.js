@@ -129,6 +129,14 @@ test("counts exempt training towards the ceiling only", async () => {
   assert.deepEqual(listGaugeTurnoversCents(context), [0, 0, 145000]);
 });
 
+test("counts an external receipt outside the VAT thresholds towards the ceiling only", async () => {
+  const context = await createTestAccount();
+
+  await addReceipt(context, 4500000, { isOutsideVatThresholds: true });
+
+  assert.deepEqual(listGaugeTurnoversCents(context), [0, 0, 4500000]);
+});
+
 test("drops the upper gauge only in a year when VAT is due from 1 January", async () => {
   const context = await createTestAccount();
 

@@ -8,7 +8,7 @@ import { addTemplates } from "./templates.js";
 import { addWork } from "./work.js";
 
 /** "demo" is a believable year. "usual" has about 5,000 rows and "large" about 50,000. */
-export const BUSINESS_SIZES = {
+const BUSINESS_SIZES = {
   demo: { dayCount: 365, jobCount: 30 },
   usual: { dayCount: 365, jobCount: 300 },
   large: { dayCount: 3650, jobCount: 3000 },

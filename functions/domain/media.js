@@ -1,6 +1,6 @@
 import { assertRule } from "./errors.js";
 
-export const MAX_MEDIA_BYTES = 5_000_000;
+const MAX_MEDIA_BYTES = 5_000_000;
 
 /** The fields that keep a stored image in use. `field` is a Firestore field path. */
 export const MEDIA_REFERENCES = [

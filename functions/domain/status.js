@@ -2,7 +2,7 @@ import { isIssued } from "./documentKind.js";
 import { sumField } from "./money.js";
 
 /** Returns the part of `invoice` that its issued credit notes leave standing. */
-export function calculateUncreditedCents(invoice, creditNotes) {
+function calculateUncreditedCents(invoice, creditNotes) {
   return invoice.totalInclTaxCents + sumField(creditNotes.filter(isIssued), "totalInclTaxCents");
 }
 

@@ -1,7 +1,7 @@
 import { getVatZone, isProfessional } from "./parties.js";
 
 export const VAT_RATES = [20, 10, 5.5, 2.1, 8.5];
-export const DEFAULT_VAT_RATE = 20;
+const DEFAULT_VAT_RATE = 20;
 
 const SERVICE_TREATMENTS = { eu: "reverseCharge", outsideEu: "outsideEu" };
 

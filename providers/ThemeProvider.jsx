@@ -2,7 +2,7 @@ import Feather from "@expo/vector-icons/Feather";
 import { StatusBar } from "expo-status-bar";
 import { createContext, use } from "react";
 import { useColorScheme } from "react-native";
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from "react-native-paper";
+import { DefaultTheme, PaperProvider } from "react-native-paper";
 
 import { buildPaperTheme } from "../lib/design/libraryThemes.js";
 import { COLORS, TONES } from "../lib/design/tokens.js";
@@ -13,9 +13,10 @@ const THEMES = {
   dark: { scheme: "dark", colors: COLORS.dark, tones: TONES.dark },
 };
 
+// Paper's Babel plugin cannot resolve MD3DarkTheme, so importing it would bundle the whole library.
 const PAPER_THEMES = {
-  light: buildPaperTheme(MD3LightTheme, COLORS.light),
-  dark: buildPaperTheme(MD3DarkTheme, COLORS.dark),
+  light: buildPaperTheme(DefaultTheme, COLORS.light),
+  dark: buildPaperTheme({ ...DefaultTheme, dark: true }, COLORS.dark),
 };
 
 const PAPER_SETTINGS = {

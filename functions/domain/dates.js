@@ -1,9 +1,10 @@
-import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { isValid } from "date-fns/isValid";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
+
+import { splitWallClock, toWallMs } from "./wallClock.js";
 
 // A calendar date is a "YYYY-MM-DD" string, so `<` and `>` compare dates.
 const CALENDAR_DATE_FORMAT = "yyyy-MM-dd";
@@ -12,7 +13,7 @@ export const DEFAULT_TIME_ZONE = "Europe/Paris";
 
 /** Returns the calendar date of `instant` (a Date or an ISO string) in `timeZone`. */
 export function getCalendarDate(instant, timeZone) {
-  return formatInTimeZone(instant, timeZone, CALENDAR_DATE_FORMAT);
+  return splitWallClock(toWallMs(new Date(instant).getTime(), timeZone)).date;
 }
 
 /** Returns local midnight of `calendarDate`, for date-fns and date pickers. */

@@ -1,5 +1,3 @@
-import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
-
 // A wall-clock time (`wallMs`) is a local date and time encoded as if it were UTC. Arithmetic on it
 // is independent of clock changes and of the time zone of the device.
 
@@ -10,9 +8,29 @@ export const DAY_MS = DAY_MINUTES * MINUTE_MS;
 // Intl is slow on Hermes, so offsets are cached by interval. No zone changes twice in one interval.
 const INTERVAL_MS = 14 * DAY_MS;
 const intervalsByKey = new Map();
+const formatsByTimeZone = new Map();
 
+const FORMAT_OPTIONS = {
+  hour12: false,
+  year: "numeric",
+  month: "numeric",
+  day: "2-digit",
+  hour: "2-digit",
+  minute: "2-digit",
+};
+
+/** Calls Intl directly: date-fns-tz's `formatInTimeZone` would add all of date-fns to the bundle. */
 function readOffsetMs(instantMs, timeZone) {
-  return -Date.parse(`1970-01-01T00:00:00${formatInTimeZone(instantMs, timeZone, "xxx")}`);
+  if (!formatsByTimeZone.has(timeZone)) {
+    formatsByTimeZone.set(
+      timeZone,
+      new Intl.DateTimeFormat("en-US", { ...FORMAT_OPTIONS, timeZone }),
+    );
+  }
+  const text = formatsByTimeZone.get(timeZone).format(instantMs);
+  const [month, day, year, hour, minute] = text.match(/\d+/g).map(Number);
+  // With `hour12: false`, some engines write midnight as 24.
+  return Date.UTC(year, month - 1, day, hour % 24, minute) - instantMs;
 }
 
 /** Returns the offsets at both ends of an interval, and the instant at which they switch. */

@@ -1,11 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { formatInTimeZone } from "date-fns-tz";
 import { constantFrom, integer, property } from "fast-check";
 
 import {
   addCalendarDays,
   countDaysBetween,
+  getCalendarDate,
   getNextUpdatedAt,
   isCalendarDate,
 } from "../../../functions/domain/dates.js";
@@ -34,6 +36,21 @@ test("counts back the days that were added, in any time zone", () => {
         );
       },
     ),
+  );
+});
+
+test("agrees with date-fns-tz on the calendar date of any instant", () => {
+  process.env.TZ = "UTC";
+  const instants = integer({ min: Date.parse("2020-01-01"), max: Date.parse("2040-01-01") });
+  assertProperty(
+    property(instants, constantFrom(...TIME_ZONES), (instantMs, timeZone) => {
+      const instant = new Date(instantMs);
+      assert.equal(
+        getCalendarDate(instant, timeZone),
+        formatInTimeZone(instant, timeZone, "yyyy-MM-dd"),
+      );
+    }),
+    2000,
   );
 });
 

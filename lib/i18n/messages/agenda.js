@@ -16,7 +16,7 @@ export const fr = {
   deadlineCount_other: "{{count}} échéances",
   emptyDay: "Aucun événement ce jour-là. Ajoutez-en un avec « Nouvel événement ».",
   deadlines: {
-    declaration: "Déclaration URSSAF : date limite",
+    declaration: "Déclaration Urssaf : date limite",
     mission: "Mission : {{title}}",
     deliverable: "Livrable : {{title}}",
     followUp: "Relance : {{title}}",

@@ -1,7 +1,7 @@
 export const fr = {
   title: "Rappels",
   enable: "Rappels sur ce téléphone",
-  enableHint: "Événements, relances et déclarations URSSAF.",
+  enableHint: "Événements, relances et déclarations Urssaf.",
   disabledHint: "Les rappels sont désactivés sur ce téléphone (Réglages, Rappels).",
   notAllowed:
     "Les notifications ne sont pas autorisées : les rappels ne s’affichent que dans l’application.",
@@ -26,7 +26,7 @@ export const fr = {
     mornings_other: "{{count}} jours avant à 09:00",
   },
   groupTitle: "{{total}} rappels",
-  private: { event: "Rendez-vous", followUp: "Relance", declaration: "Déclaration URSSAF" },
+  private: { event: "Rendez-vous", followUp: "Relance", declaration: "Déclaration Urssaf" },
   inApp: "Rappel : {{title}} · {{schedule}}",
   open: "Voir l’événement",
   dismiss: "Masquer",

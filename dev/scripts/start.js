@@ -61,7 +61,8 @@ try {
   console.log(`Demo login: ${DEMO_LOGIN.email} / ${DEMO_LOGIN.password}`);
   const metroProcess = spawn("expo", ["start", "dev", "--dev-client"], {
     stdio: "inherit",
-    env: { ...process.env, EXPO_PUBLIC_EMULATOR_HOST: host },
+    // Metro cannot serve a lazy bundle from outside dev/, so `import()` targets go in the main one.
+    env: { ...process.env, EXPO_PUBLIC_EMULATOR_HOST: host, EXPO_NO_METRO_LAZY: "1" },
     signal: interruption.signal,
   });
   [process.exitCode] = await once(metroProcess, "exit");

@@ -9,12 +9,12 @@ export default function OutstandingBadges({ today }) {
   const { totalCents, overdueCents } = useStore(selectUnpaidTotals, today);
   return (
     <Row isWrapping>
-      <Badge icon="clock" label={t("documents.unpaidTotal", { totalCents })} />
+      <Badge icon="clock" label={t("documentList.unpaidTotal", { totalCents })} />
       {overdueCents > 0 && (
         <Badge
           tone="red"
           icon="alert-circle"
-          label={t("documents.overdueTotal", { overdueCents })}
+          label={t("documentList.overdueTotal", { overdueCents })}
         />
       )}
     </Row>

@@ -8,7 +8,9 @@ import * as contacts from "./messages/contacts.js";
 import * as corrections from "./messages/corrections.js";
 import * as dataExport from "./messages/dataExport.js";
 import * as declarations from "./messages/declarations.js";
+import * as documentList from "./messages/documentList.js";
 import * as documents from "./messages/documents.js";
+import * as draftEditor from "./messages/draftEditor.js";
 import * as facturx from "./messages/facturx.js";
 import * as finance from "./messages/finance.js";
 import * as followUps from "./messages/followUps.js";
@@ -40,7 +42,9 @@ export const MESSAGES_BY_FEATURE = {
   corrections,
   dataExport,
   declarations,
+  documentList,
   documents,
+  draftEditor,
   facturx,
   finance,
   followUps,

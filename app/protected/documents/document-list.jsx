@@ -31,19 +31,19 @@ export default function DocumentListScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <TabHeader overline={t("documents.overline")} title={t("common.tabs.Documents.full")}>
+      <TabHeader overline={t("documentList.overline")} title={t("common.tabs.Documents.full")}>
         <OutstandingBadges today={today} />
         <Segments
-          options={buildOptions("documents.segments", ["quote", "invoice"])}
+          options={buildOptions("documentList.segments", ["quote", "invoice"])}
           value={type}
           onChange={(value) => navigation.setParams({ type: value, status: "all" })}
         />
-        <SearchField label={t("documents.search")} value={query} onChange={setQuery} />
+        <SearchField label={t("documentList.search")} value={query} onChange={setQuery} />
         <ChoiceField
           key={type}
           isScrollable
-          accessibilityLabel={t("documents.statusFilter")}
-          options={buildOptions(`documents.filters.${type}`, STATUS_FILTERS[type])}
+          accessibilityLabel={t("documentList.statusFilter")}
+          options={buildOptions(`documentList.filters.${type}`, STATUS_FILTERS[type])}
           value={status}
           onChange={(value) => navigation.setParams({ status: value })}
         />
@@ -57,8 +57,8 @@ export default function DocumentListScreen({ navigation, route }) {
           status === "all" && query === "" ? (
             <EmptyState
               icon="file-text"
-              title={t(`documents.empty.${type}.title`)}
-              message={t(`documents.empty.${type}.message`)}
+              title={t(`documentList.empty.${type}.title`)}
+              message={t(`documentList.empty.${type}.message`)}
             />
           ) : (
             <NoMatchState onReset={handleReset} />

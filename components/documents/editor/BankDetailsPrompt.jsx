@@ -16,8 +16,8 @@ export default function BankDetailsPrompt() {
     <RowGroup>
       <ListRow
         icon="credit-card"
-        title={t("documents.addIban.title")}
-        subtitle={t("documents.addIban.hint")}
+        title={t("draftEditor.addIban.title")}
+        subtitle={t("draftEditor.addIban.hint")}
         onPress={() => navigation.navigate("BusinessDetails")}
       />
     </RowGroup>

@@ -38,15 +38,15 @@ export default function DraftActions({
 
   async function handleDelete() {
     const isConfirmed = await confirm({
-      title: t("documents.deleteDraft.title"),
-      message: t("documents.deleteDraft.message"),
+      title: t("draftEditor.deleteDraft.title"),
+      message: t("draftEditor.deleteDraft.message"),
       confirmLabel: t("common.delete"),
       isDestructive: true,
     });
     if (!isConfirmed) return;
     onCancelSave();
     await deleteDraft(context, documentId);
-    showMessage(t("documents.deleteDraft.done"));
+    showMessage(t("draftEditor.deleteDraft.done"));
     navigation.goBack();
   }
 
@@ -57,14 +57,14 @@ export default function DraftActions({
           <ListRow
             icon="check"
             title={t("payments.record")}
-            subtitle={t("documents.issueFirst")}
+            subtitle={t("draftEditor.issueFirst")}
             onPress={handleRecordPayment}
           />
         )}
         <ActionRow
           icon="share"
           title={t("documents.actions.share")}
-          subtitle={t("documents.markedAsDraft")}
+          subtitle={t("draftEditor.markedAsDraft")}
           onPress={handleShare}
         />
         {isDuplicable(kind) && (

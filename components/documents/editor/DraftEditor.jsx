@@ -48,7 +48,7 @@ export default function DraftEditor({
 
   async function handleSave() {
     await saveNow();
-    showMessage(t("documents.draftSaved"));
+    showMessage(t("draftEditor.draftSaved"));
     navigation.goBack();
   }
 
@@ -67,7 +67,7 @@ export default function DraftEditor({
   return (
     <>
       <StackHeader
-        title={t(`documents.draftTitles.${kind}`)}
+        title={t(`draftEditor.draftTitles.${kind}`)}
         action={
           <IconButton
             icon="eye"
@@ -81,7 +81,7 @@ export default function DraftEditor({
           <Banner
             tone="red"
             icon="alert-triangle"
-            message={t("documents.notSaved", { reason: describeError(saveError) })}
+            message={t("draftEditor.notSaved", { reason: describeError(saveError) })}
           />
         )}
       </StackHeader>

@@ -36,11 +36,11 @@ export default function LineEditor({
   }, [isFocusRequested]);
 
   function getField(name) {
-    const label = t(`documents.line.${name}`);
+    const label = t(`draftEditor.line.${name}`);
     const isErrorVisible = errors[name] && (touched[name] || isSubmitted) && !isLineBlank(values);
     return {
       label,
-      accessibilityLabel: t("documents.line.fieldLabel", { label, lineNumber }),
+      accessibilityLabel: t("draftEditor.line.fieldLabel", { label, lineNumber }),
       value: values[name],
       onChange: (value) => actions.updateLine(values.id, { [name]: value }),
       onFocus: () => setSuggestions([]),
@@ -65,7 +65,7 @@ export default function LineEditor({
     const isConfirmed =
       isLineBlank(values) ||
       (await confirm({
-        title: t("documents.line.removeTitle", { lineNumber }),
+        title: t("draftEditor.line.removeTitle", { lineNumber }),
         message: values.description.slice(0, 200),
         confirmLabel: t("common.delete"),
         isDestructive: true,
@@ -84,7 +84,7 @@ export default function LineEditor({
           <IconButton
             variant="plain"
             icon="trash-2"
-            label={t("documents.line.remove", { lineNumber })}
+            label={t("draftEditor.line.remove", { lineNumber })}
             onPress={handleRemove}
           />
         }

@@ -53,7 +53,7 @@ export default function LineList({ initialDraft, vatTreatment, hasClient, isSubm
       <MemoizedButton
         variant="outline"
         icon="plus"
-        label={t("documents.line.add")}
+        label={t("draftEditor.line.add")}
         onPress={handleAddLine}
       />
       <TotalsCard

@@ -17,7 +17,7 @@ export default function LineOptions({ line, vatTreatment, getField, onMoveUp }) 
     vatRate > 0 && t("documents.vatAtRate", { vatRate }),
     line.discountPct > 0
       ? t("documents.discountOf", { discountPct: line.discountPct })
-      : t("documents.line.options"),
+      : t("draftEditor.line.options"),
   ]
     .filter(Boolean)
     .join(" · ");
@@ -44,7 +44,7 @@ export default function LineOptions({ line, vatTreatment, getField, onMoveUp }) 
         <Button
           variant="outline"
           icon="arrow-up"
-          label={t("documents.line.moveUp")}
+          label={t("draftEditor.line.moveUp")}
           onPress={onMoveUp}
         />
       )}

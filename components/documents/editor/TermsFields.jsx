@@ -30,14 +30,14 @@ export default function TermsFields({ form, kind, vatTreatment, today }) {
   const getField = (name) => ({ label: t(`documents.fields.${name}`), ...form.getField(name) });
 
   return (
-    <Section title={t("documents.terms")}>
+    <Section title={t("draftEditor.terms")}>
       <Card>
         {kind !== "creditNote" && (
           <Columns minWidth={140}>
             <DateField
               isOptional
               minDate={today}
-              placeholder={t("documents.defaultDelay", {
+              placeholder={t("draftEditor.defaultDelay", {
                 count: isQuote ? QUOTE_VALIDITY_DAYS : business.paymentTermsDays,
               })}
               {...getField(isQuote ? "validUntil" : "dueDate")}
@@ -46,7 +46,7 @@ export default function TermsFields({ form, kind, vatTreatment, today }) {
               <TextField
                 type="decimal"
                 suffix="%"
-                placeholder={t("documents.noDeposit")}
+                placeholder={t("draftEditor.noDeposit")}
                 {...getField("depositPct")}
               />
             )}
@@ -54,7 +54,7 @@ export default function TermsFields({ form, kind, vatTreatment, today }) {
         )}
         <DateField
           isOptional
-          placeholder={t(isServiceDateDefaulted ? "documents.issueDay" : "common.optional")}
+          placeholder={t(isServiceDateDefaulted ? "draftEditor.issueDay" : "common.optional")}
           {...getField("serviceDate")}
         />
         {vatTreatments.length > 1 && (
@@ -65,7 +65,7 @@ export default function TermsFields({ form, kind, vatTreatment, today }) {
           />
         )}
         <TemplateField {...form.getField("templateId")} />
-        <TextField type="multiline" hint={t("documents.notesHint")} {...getField("notes")} />
+        <TextField type="multiline" hint={t("draftEditor.notesHint")} {...getField("notes")} />
         <Disclosure
           label={t("common.moreOptions")}
           isInitiallyExpanded={isPublicBody || COLLAPSED_FIELDS.some((name) => form.values[name])}
@@ -79,10 +79,10 @@ export default function TermsFields({ form, kind, vatTreatment, today }) {
           />
           <PurchaseOrderField client={form.contact} {...form.getField("purchaseOrder")} />
           <ChoiceField
-            options={buildOptions("documents.operationTypes", OPERATION_TYPES)}
+            options={buildOptions("draftEditor.operationTypes", OPERATION_TYPES)}
             {...getField("operationType")}
           />
-          <TextField hint={t("documents.deliveryAddressHint")} {...getField("deliveryAddress")} />
+          <TextField hint={t("draftEditor.deliveryAddressHint")} {...getField("deliveryAddress")} />
         </Disclosure>
       </Card>
     </Section>

@@ -1,12 +1,12 @@
 async function openList({ t, tapControl }, type) {
   await tapControl(t("common.tabs.Documents.full"));
-  await tapControl(t(`documents.segments.${type}`));
+  await tapControl(t(`documentList.segments.${type}`));
 }
 
 /** Opens the first document of `type` in the list filtered by `status`. */
 async function openDocument(driver, type, status) {
   await openList(driver, type);
-  await driver.tapControl(driver.t(`documents.filters.${type}.${status}`));
+  await driver.tapControl(driver.t(`documentList.filters.${type}.${status}`));
   await driver.tapControl(/€/);
 }
 
@@ -131,7 +131,7 @@ export const scenes = [
     account: "filled",
     async open(driver) {
       await openList(driver, "invoice");
-      await driver.fillField(driver.t("documents.search"), "Commune");
+      await driver.fillField(driver.t("documentList.search"), "Commune");
       await driver.tapControl(/Commune/);
       await driver.tapControl(driver.t("documents.actions.share"));
     },

@@ -1,6 +1,6 @@
 async function openInvoices({ t, tapControl }) {
   await tapControl(t("common.tabs.Documents.full"));
-  await tapControl(t("documents.segments.invoice"));
+  await tapControl(t("documentList.segments.invoice"));
 }
 
 export const scenes = [
